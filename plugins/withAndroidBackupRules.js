@@ -1,0 +1,3 @@
+module.exports = function withAndroidBackupRules(config) {
+  return config;
+};

@@ -1,0 +1,3 @@
+module.exports = function withBinLinks(config) {
+  return config;
+};

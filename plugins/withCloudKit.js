@@ -1,0 +1,3 @@
+module.exports = function withCloudKit(config) {
+  return config;
+};

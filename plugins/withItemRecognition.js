@@ -1,0 +1,3 @@
+module.exports = function withItemRecognition(config) {
+  return config;
+};

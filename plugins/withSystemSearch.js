@@ -1,0 +1,3 @@
+module.exports = function withSystemSearch(config) {
+  return config;
+};

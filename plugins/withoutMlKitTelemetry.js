@@ -1,0 +1,3 @@
+module.exports = function withoutMlKitTelemetry(config) {
+  return config;
+};

@@ -1,0 +1,3 @@
+module.exports = function withoutSceneManifest(config) {
+  return config;
+};
