@@ -1,0 +1,69 @@
+import sumBy from 'lodash/sumBy';
+
+import { getBinLabel } from '../utils/bins/getBinLabel';
+import { OWN_ZONE_ID } from '../utils/records/recordTypes';
+import { compareNaturally } from '../utils/text/compareNaturally';
+import { foldText } from '../utils/text/foldText';
+
+export function selectZone(snapshot, zoneId) {
+  return snapshot.zones.find((zone) => zone.id === zoneId);
+}
+
+export function selectCanEdit(snapshot, zoneId) {
+  const role = selectZone(snapshot, zoneId)?.role;
+  return role === 'owner' || role === 'editor';
+}
+
+/** Whether the user is in someone's household and owns no location. */
+export function selectIsMemberOnly(snapshot) {
+  const ownsLocation = snapshot.locations.some((location) => location.zoneId === OWN_ZONE_ID);
+  return snapshot.zones.length > 1 && !ownsLocation;
+}
+
+/** Returns the zones where the screens offer to add things. Empty for a pure viewer. */
+export function selectWritableZones(snapshot) {
+  const isMemberOnly = selectIsMemberOnly(snapshot);
+  return snapshot.zones.filter(
+    ({ role }) => role === 'editor' || (role === 'owner' && !isMemberOnly),
+  );
+}
+
+export function selectOwnBinCount(snapshot) {
+  return selectZone(snapshot, OWN_ZONE_ID).binCount;
+}
+
+/** Returns the shelf and the location of a bin in the snapshot. */
+export function selectBinPath(snapshot, bin) {
+  const shelf = snapshot.shelvesById.get(bin.shelfId);
+  return { shelf, location: snapshot.locationsById.get(shelf.locationId) };
+}
+
+/** Returns "Top shelf · Garage". */
+export function selectBinPathText(snapshot, bin) {
+  const { shelf, location } = selectBinPath(snapshot, bin);
+  return `${shelf.name} · ${location.name}`;
+}
+
+/** Returns the other bins whose alias reads the same, ignoring case and accents. */
+export function selectBinsWithAlias(snapshot, labelAlias, excludedBinId) {
+  if (!labelAlias) return [];
+  const foldedAlias = foldText(labelAlias);
+  return snapshot.bins.filter(
+    (bin) => bin.id !== excludedBinId && bin.labelAlias && foldText(bin.labelAlias) === foldedAlias,
+  );
+}
+
+/** Whether another bin of the same zone took the same code while its device was offline. */
+export function selectHasDuplicateCode(snapshot, { id, zoneId, code }) {
+  return snapshot.bins.some((bin) => bin.id !== id && bin.zoneId === zoneId && bin.code === code);
+}
+
+export function sortBinsByLabel(bins) {
+  return [...bins].sort(
+    (a, b) => compareNaturally(getBinLabel(a), getBinLabel(b)) || compareNaturally(a.code, b.code),
+  );
+}
+
+export function countItems(bins) {
+  return sumBy(bins, 'itemCount');
+}

@@ -1,0 +1,15 @@
+/** `subscribe(listener)` returns the function that unsubscribes. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(...values) {
+      Array.from(listeners).forEach((listener) => listener(...values));
+    },
+  };
+}

@@ -1,0 +1,9 @@
+export const FREE_BIN_LIMIT = 5;
+export const MAX_CONTAINER_NAME_LENGTH = 40;
+export const MAX_ALIAS_LENGTH = 40;
+export const MAX_ITEM_NAME_LENGTH = 60;
+export const MAX_BRAND_LENGTH = 60;
+export const MAX_CHECKOUT_NOTE_LENGTH = 60;
+export const MAX_QUANTITY = 9999;
+export const MAX_QUERY_LENGTH = 100;
+export const MAX_PHOTOS_PER_CAPTURE = 6;
