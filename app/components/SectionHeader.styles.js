@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes } from '../theme';
+
+export default StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginTop: 8,
+    paddingLeft: 4,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '../context/TranslationContext';
+import { MOTION_DURATION_MS } from '../theme';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import OverlayPane from './layout/OverlayPane';
+import styles from './Toast.styles';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 84;
+const TOP_OFFSET = 8;
+
+/** An error shows at the top, where the keyboard cannot cover it; anything else near the thumb. */
+export default function Toast({ message, action, isError = false, onDismiss }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const durationMs = isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const position = isError
+    ? { top: insets.top + TOP_OFFSET }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
+
+  const handleTimeout = useEffectEvent(onDismiss);
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+
+  function handleAction() {
+    onDismiss();
+    action.onPress();
+  }
+
+  return (
+    <OverlayPane isTyping={isError}>
+      <View style={[styles.anchor, position]}>
+        <Animated.View
+          entering={FadeIn.duration(MOTION_DURATION_MS)}
+          style={[styles.toast, isError && styles.error, !isError && !action && styles.passive]}
+        >
+          <Icon
+            name={isError ? 'alert-circle' : 'checkmark-circle'}
+            size={20}
+            color={isError ? 'danger' : 'accent'}
+          />
+          <AppText variant="action" style={styles.message}>
+            {message}
+          </AppText>
+          {action && (
+            <Button isCompact variant="plain" label={action.label} onPress={handleAction} />
+          )}
+          {isError && (
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t('common.dismiss')}
+              onPress={onDismiss}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </OverlayPane>
+  );
+}

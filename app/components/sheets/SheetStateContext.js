@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Tells a Sheet its position in the stack: `{ isClosing, isOnTop }`. */
+export const SheetStateContext = createContext(null);

@@ -1,0 +1,3 @@
+export function EntitlementProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function useNfcWriter() {
+  return { isSupported: false, writeTag: null };
+}

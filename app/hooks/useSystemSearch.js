@@ -1,0 +1,3 @@
+export function useSystemSearch() {
+  return undefined;
+}

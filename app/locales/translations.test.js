@@ -1,0 +1,21 @@
+import { translations } from './translations';
+
+function flattenStrings(tree, prefix = '') {
+  return Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flattenStrings(value, `${prefix}${key}.`),
+  );
+}
+
+function listPlaceholders(tree) {
+  const entries = flattenStrings(tree).map(([key, text]) => [key, text.match(/%\{\w+\}/g)?.sort()]);
+  return Object.fromEntries(entries);
+}
+
+test('has the same keys in English and Spanish', () => {
+  const listKeys = (tree) => flattenStrings(tree).map(([key]) => key);
+  expect(listKeys(translations.es).sort()).toEqual(listKeys(translations.en).sort());
+});
+
+test('has the same placeholders in English and Spanish', () => {
+  expect(listPlaceholders(translations.es)).toEqual(listPlaceholders(translations.en));
+});

@@ -1,0 +1,5 @@
+export const BILLING_OPTIONS = [];
+
+export function createPreviewBilling() {
+  return {};
+}

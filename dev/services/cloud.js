@@ -1,0 +1,5 @@
+export const CLOUD_OPTIONS = [];
+
+export function createPreviewCloudStore() {
+  return {};
+}

@@ -1,0 +1,5 @@
+export const FILE_OPTIONS = [];
+
+export function createPreviewFileExchange() {
+  return {};
+}

@@ -1,0 +1,9 @@
+export const LABEL_OPTIONS = [];
+
+export function createPreviewNfc() {
+  return {};
+}
+
+export function createPreviewPrinter() {
+  return {};
+}

@@ -1,0 +1,5 @@
+export const PEEK_OPTIONS = [];
+
+export function createPreviewPeekCamera() {
+  return () => null;
+}

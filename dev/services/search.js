@@ -1,0 +1,13 @@
+export const SEARCH_OPTIONS = [];
+
+export function createPreviewAssistant() {
+  return {};
+}
+
+export function createPreviewSpeech() {
+  return {};
+}
+
+export function createPreviewSystemSearch() {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeCaptureCamera() {
+  return { CaptureCamera: () => null };
+}

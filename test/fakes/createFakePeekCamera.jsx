@@ -1,0 +1,3 @@
+export function createFakePeekCamera() {
+  return { PeekCamera: () => null };
+}
