@@ -1,0 +1,135 @@
+import once from 'lodash/once';
+
+import { createRecognitionQueue } from './createRecognitionQueue';
+import { readDrafts, writeDraft } from './draftStorage';
+import { listRecordFileRefs } from './listRecordFileRefs';
+import { createError } from '../../utils/errors/createError';
+import { createEmitter } from '../../utils/events/createEmitter';
+import { MAX_PHOTOS_PER_CAPTURE } from '../../utils/records/limits';
+
+const PENDING_RECOGNITION = { status: 'pending', items: [], errorCode: null };
+
+/**
+ * Holds every bin's Draft (see draftStorage.js) and recognizes its photos, also while no screen
+ * shows it. A change is visible at once and is then written to `keyValueStore`.
+ *
+ * @param {object} dependencies The services that it names, and the inventory's RecordReader.
+ */
+export function createDraftStore({ reader, keyValueStore, photoStore, recognizer, clock, logger }) {
+  const draftsByBinId = new Map();
+  const changes = createEmitter();
+  const enqueueRecognition = createRecognitionQueue({ recognizer, photoStore, logger });
+  let writeQueue = Promise.resolve();
+
+  const getDraft = (binId) => draftsByBinId.get(binId) ?? null;
+  const getPhotos = (binId) => getDraft(binId)?.photos ?? [];
+  const hasPhoto = (binId, fileRef) => getPhotos(binId).some((photo) => photo.fileRef === fileRef);
+
+  /** A draft without photos and edits is removed. After a failed write it lives on in memory. */
+  function updateDraft(binId, fields) {
+    const draft = { binId, photos: [], edits: [], ...getDraft(binId), ...fields };
+    if (draft.photos.length + draft.edits.length > 0) draftsByBinId.set(binId, draft);
+    else draftsByBinId.delete(binId);
+    changes.emit();
+
+    writeQueue = writeQueue
+      .then(() => writeDraft(keyValueStore, binId, getDraft(binId)))
+      .catch((error) => logger.warn(`Writing the draft of bin ${binId} failed`, error));
+    return writeQueue;
+  }
+
+  function updatePhoto(binId, fileRef, fields) {
+    const photos = getPhotos(binId).map((photo) =>
+      photo.fileRef === fileRef ? { ...photo, ...fields } : photo,
+    );
+    updateDraft(binId, { photos });
+  }
+
+  async function recognizePhoto(binId, fileRef, locale) {
+    const result = await enqueueRecognition(fileRef, locale, () => hasPhoto(binId, fileRef));
+    if (hasPhoto(binId, fileRef)) updatePhoto(binId, fileRef, result);
+  }
+
+  /** A file that cannot be removed now is an orphan, which usePhotoCleanup removes later. */
+  async function removeUnsavedFiles(fileRefs) {
+    const savedFileRefs = listRecordFileRefs(reader);
+    for (const fileRef of fileRefs.filter((candidate) => !savedFileRefs.has(candidate))) {
+      await photoStore
+        .removePhoto(fileRef)
+        .catch((error) => logger.warn(`Removing photo ${fileRef} failed`, error));
+    }
+  }
+
+  /** Removes the draft, and those of its files that no record refers to. */
+  async function removeDraft(binId) {
+    const fileRefs = getPhotos(binId).map((photo) => photo.fileRef);
+    await updateDraft(binId, { photos: [], edits: [] });
+    await removeUnsavedFiles(fileRefs);
+  }
+
+  /** Whether the app quit between Save and the draft's removal, or the bin is gone for good. */
+  function isObsolete({ binId, photos }, savedFileRefs) {
+    const bin = reader.findRecord(binId);
+    if (!bin || bin.fields.purgedAt != null) return true;
+    return photos.some((photo) => savedFileRefs.has(photo.fileRef));
+  }
+
+  const open = once(async () => {
+    try {
+      const drafts = await readDrafts(keyValueStore);
+      if (drafts.length === 0) return true;
+
+      const savedFileRefs = listRecordFileRefs(reader);
+      drafts.forEach((draft) => draftsByBinId.set(draft.binId, draft));
+      const obsoleteDrafts = drafts.filter((draft) => isObsolete(draft, savedFileRefs));
+      await Promise.all(obsoleteDrafts.map((draft) => removeDraft(draft.binId)));
+      changes.emit();
+      return true;
+    } catch (error) {
+      logger.warn('Reading the drafts failed', error);
+      return false;
+    }
+  });
+
+  return {
+    /** Call it once the inventory is ready. Resolves to whether the stored drafts were read. */
+    open,
+    getDraft,
+    subscribe: changes.subscribe,
+    listFileRefs: () =>
+      Array.from(draftsByBinId.keys()).flatMap((binId) =>
+        getPhotos(binId).map((photo) => photo.fileRef),
+      ),
+
+    /** Stores the camera's file at `sourceUri` and starts its recognition. */
+    async addPhoto(binId, sourceUri, locale) {
+      await open();
+      const fileRef = await photoStore.importPhoto(sourceUri);
+      if (getPhotos(binId).length >= MAX_PHOTOS_PER_CAPTURE) {
+        await removeUnsavedFiles([fileRef]);
+        const message = `The draft of bin ${binId} has ${MAX_PHOTOS_PER_CAPTURE} photos`;
+        throw createError('DRAFT_FULL', message);
+      }
+      const photo = { fileRef, takenAt: clock.getTime(), ...PENDING_RECOGNITION };
+      const write = updateDraft(binId, { photos: [...getPhotos(binId), photo] });
+      recognizePhoto(binId, fileRef, locale);
+      await write;
+    },
+
+    async removePhoto(binId, fileRef) {
+      const photos = getPhotos(binId).filter((photo) => photo.fileRef !== fileRef);
+      await updateDraft(binId, { photos });
+      await removeUnsavedFiles([fileRef]);
+    },
+
+    retryFailedPhotos(binId, locale) {
+      for (const { fileRef } of getPhotos(binId).filter((photo) => photo.status === 'failed')) {
+        updatePhoto(binId, fileRef, PENDING_RECOGNITION);
+        recognizePhoto(binId, fileRef, locale);
+      }
+    },
+
+    setEdits: (binId, edits) => updateDraft(binId, { edits }),
+    removeDraft,
+  };
+}
