@@ -25,6 +25,7 @@ import {
 } from './services/search';
 import { createAppState } from '../app/services/appState';
 import { createKeyValueStore } from '../app/services/keyValueStore';
+import { version } from '../package.json';
 import { createFakeHaptics, createFakeLinking } from '../test/fakes/basicFakes';
 
 /** Each stand-in receives the panel's `settings` and the base services. */
@@ -46,6 +47,7 @@ export async function createPreviewServices() {
 
   return {
     ...baseServices,
+    appVersion: version,
     assistant: createPreviewAssistant(context),
     billing: createPreviewBilling(context),
     camera: {

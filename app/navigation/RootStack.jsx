@@ -20,7 +20,6 @@ import SyncScreen from '../screens/SyncScreen';
 const Stack = createNativeStackNavigator();
 
 const FROM_BOTTOM = { animation: 'slide_from_bottom', gestureEnabled: false };
-const getBinId = ({ params }) => params.binId;
 
 const renderTaskPane = ({ route, children }) => (
   <TaskPane routeName={route.name} binId={route.params?.binId}>
@@ -34,7 +33,7 @@ export default function RootStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Shelf" component={ShelfScreen} />
-      <Stack.Screen name="Bin" component={BinScreen} getId={getBinId} />
+      <Stack.Screen name="Bin" component={BinScreen} />
       <Stack.Screen name="Capture" component={CaptureScreen} options={FROM_BOTTOM} />
       <Stack.Screen name="ReadLabel" component={ReadLabelScreen} options={FROM_BOTTOM} />
       <Stack.Screen

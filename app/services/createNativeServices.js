@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
@@ -38,6 +39,7 @@ export function createNativeServices() {
 
   return {
     ...baseServices,
+    appVersion: Constants.expoConfig.version,
     assistant: createAssistant(),
     billing: createBilling(),
     camera: { ...createCameraPermission(), PeekCamera, CaptureCamera },

@@ -1,3 +1,5 @@
+import countBy from 'lodash/countBy';
+import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 
 import { getBinLabel } from '../utils/bins/getBinLabel';
@@ -66,4 +68,37 @@ export function sortBinsByLabel(bins) {
 
 export function countItems(bins) {
   return sumBy(bins, 'itemCount');
+}
+
+/** Returns the shelf with `shelfId`, or else the first shelf, or undefined when there is none. */
+export function selectShelfOrFirst(snapshot, shelfId) {
+  return (
+    snapshot.shelvesById.get(shelfId) ??
+    snapshot.locations.flatMap((location) => location.shelves)[0]
+  );
+}
+
+/** Returns the id of the shelf with most of `binIds`. On a tie it stays on `currentShelfId`. */
+export function selectShelfInView(snapshot, binIds, currentShelfId) {
+  const shelfIds = binIds.map((binId) => snapshot.binsById.get(binId)?.shelfId).filter(Boolean);
+  const binCounts = countBy(shelfIds);
+  return maxBy([currentShelfId, ...shelfIds], (shelfId) => binCounts[shelfId] ?? 0);
+}
+
+/**
+ * Returns each editable list with something to reorder: a zone's locations, as `{ id, entries }`,
+ * or a location's shelves, as `{ id, entries, location }`.
+ */
+export function selectReorderableLists(snapshot) {
+  return selectWritableZones(snapshot)
+    .flatMap((zone) => {
+      const locations = snapshot.locations.filter((location) => location.zoneId === zone.id);
+      const shelfLists = locations.map((location) => ({
+        id: location.id,
+        entries: location.shelves,
+        location,
+      }));
+      return [{ id: zone.id, entries: locations }, ...shelfLists];
+    })
+    .filter((list) => list.entries.length > 1);
 }

@@ -41,6 +41,7 @@ export function createFakeServices({ languageTag = 'en-US', ...overrides } = {})
   };
 
   return {
+    appVersion: '1.0.0',
     assistant: createFakeAssistant(),
     billing: createFakeBilling(),
     camera: {
