@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import styles from './App.styles';
+import { DraftProvider } from './context/DraftContext';
 import { EntitlementProvider } from './context/EntitlementContext';
 import { InventoryProvider } from './context/InventoryContext';
 import { LayoutProvider } from './context/LayoutContext';
@@ -29,7 +30,9 @@ export default function App({ services }) {
                 <TranslationProvider>
                   <EntitlementProvider>
                     <SyncProvider>
-                      <LayoutProvider>{areFontsSettled && <AppNavigation />}</LayoutProvider>
+                      <DraftProvider>
+                        <LayoutProvider>{areFontsSettled && <AppNavigation />}</LayoutProvider>
+                      </DraftProvider>
                     </SyncProvider>
                   </EntitlementProvider>
                 </TranslationProvider>

@@ -21,15 +21,18 @@ export function createEditorRow({ id, name, brand, quantity, source }) {
 }
 
 /**
- * The state of an ItemEditor: its rows, and `pendingName`, the text not yet entered as a row.
+ * Returns the `editor` of an ItemEditor. The caller owns `rows`; this adds `pendingName`, the text
+ * not yet entered as a row.
  *
- * @param {EditorRow[] | (() => EditorRow[])} initialRows
- * @param {object} [newRowDefaults] Extra properties of each typed row, such as `isChecked`.
+ * @param {object} options
+ * @param {EditorRow[]} options.rows
+ * @param {(row: EditorRow) => void} options.addRow
+ * @param {(key: string, changes: object) => void} options.updateRow
+ * @param {(key: string) => void} options.removeRow
  */
-export function useItemEditor(initialRows, newRowDefaults) {
+export function useItemEditor({ rows, addRow, updateRow, removeRow }) {
   const { createId } = useServices();
   const getFieldError = useValidation();
-  const [rows, setRows] = useState(initialRows);
   const [pendingName, setPendingName] = useState('');
   const hasPendingName = pendingName.trim() !== '';
   const pendingNameError = hasPendingName ? getFieldError(itemNameSchema, pendingName) : null;
@@ -39,29 +42,20 @@ export function useItemEditor(initialRows, newRowDefaults) {
     if (!hasPendingName) return rows;
     if (pendingNameError) return null;
     const name = itemNameSchema.cast(pendingName);
-    const row = {
-      key: createId(),
-      name,
-      brand: null,
-      quantity: 1,
-      source: 'typed',
-      ...newRowDefaults,
-    };
-    setRows((current) => [...current, row]);
+    const row = { key: createId(), name, brand: null, quantity: 1, source: 'typed' };
+    addRow(row);
     setPendingName('');
     return [...rows, row];
   }
 
   return {
     rows,
-    setRows,
+    updateRow,
+    removeRow,
     pendingName,
     setPendingName,
     hasPendingName,
     pendingNameError,
     commitPendingName,
-    updateRow: (key, changes) =>
-      setRows((current) => current.map((row) => (row.key === key ? { ...row, ...changes } : row))),
-    removeRow: (key) => setRows((current) => current.filter((row) => row.key !== key)),
   };
 }

@@ -24,8 +24,15 @@ function BinItemEditor({ bin }) {
   const runCommand = useCommand();
   const playHaptic = useHaptics();
   const originalRows = bin.items.map(createEditorRow);
-  const editor = useItemEditor(originalRows);
-  const leaveScreen = useLeaveGuard(editor.hasPendingName || !isEqual(editor.rows, originalRows));
+  const [rows, setRows] = useState(originalRows);
+  const editor = useItemEditor({
+    rows,
+    addRow: (row) => setRows((current) => [...current, row]),
+    updateRow: (key, changes) =>
+      setRows((current) => current.map((row) => (row.key === key ? { ...row, ...changes } : row))),
+    removeRow: (key) => setRows((current) => current.filter((row) => row.key !== key)),
+  });
+  const leaveScreen = useLeaveGuard(editor.hasPendingName || !isEqual(rows, originalRows));
 
   async function saveItems() {
     const items = editor.commitPendingName();
@@ -51,7 +58,7 @@ function BinItemEditor({ bin }) {
       autoFocus={bin.itemCount === 0}
       header={<NavigationHeader title={t('bin.editItems')} />}
       listHeader={
-        <SectionHeader title={t('common.itemCount', { count: editor.rows.length })}>
+        <SectionHeader title={t('common.itemCount', { count: rows.length })}>
           <BinChip bin={bin} hasCode />
         </SectionHeader>
       }
