@@ -1,9 +1,29 @@
-const idleEngine = { requestPhoto() {} };
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
+
+import { useInventoryStore } from './InventoryContext';
+import { useServices } from './ServicesContext';
+import { createSyncEngine } from '../sync/createSyncEngine';
+
+const SyncContext = createContext(null);
 
 export function SyncProvider({ children }) {
-  return children;
+  const { appState, cloudStore, logger, network, photoStore } = useServices();
+  const store = useInventoryStore();
+  const [syncEngine] = useState(() =>
+    createSyncEngine({ store, appState, cloudStore, logger, network, photoStore }),
+  );
+
+  useEffect(() => syncEngine.start(), [syncEngine]);
+
+  return <SyncContext value={syncEngine}>{children}</SyncContext>;
 }
 
 export function useSyncEngine() {
-  return idleEngine;
+  return useContext(SyncContext);
+}
+
+/** Returns the SyncStatus (see sync/buildSyncStatus.js). */
+export function useSyncStatus() {
+  const syncEngine = useSyncEngine();
+  return useSyncExternalStore(syncEngine.subscribe, syncEngine.getStatus);
 }

@@ -1,3 +1,12 @@
+import { useSyncExternalStore } from 'react';
+
+import { useSyncEngine } from '../context/SyncContext';
+
+/** True until a signed-in device's first pull ends, unless it is offline or the pull fails. */
 export function useIsLookingForBins() {
-  return false;
+  const syncEngine = useSyncEngine();
+  return useSyncExternalStore(
+    syncEngine.subscribe,
+    () => syncEngine.getStatus().isFirstPullRunning,
+  );
 }

@@ -36,7 +36,8 @@
  * @typedef {{id: string, role: 'owner'|Role, ownerName: string|null}} CloudZone
  * @typedef {{id, type, fields, timestamps, cloudVersion: string|null}} CloudRecord
  * @typedef {{role: Role, title: string, emailAddress?: string}} ShareRequest
- * @typedef {{id: string, name: string|null, role: Role, status: 'invited'|'accepted'}} Participant
+ * @typedef {{id: string, name: string|null, role: Role, status: 'invited'|'accepted'|null}} Participant
+ *   `status` is null on Drive, which cannot tell.
  * @typedef {{zoneId: string, photos: {id: string, binId: string, fileRef: string}[]}} PhotoRequest
  * @typedef {{id: string, code: string|null}} PhotoResult `code` is null on success.
  *
@@ -72,6 +73,7 @@
  *
  * @typedef {object} DriveConnection
  * @property {() => Promise<void>} connect Asks the user to authorize; `onChange` follows.
+ * @property {() => Promise<string|null>} getEmailAddress The connected address; null when there is none.
  * @property {() => Promise<void>} disconnect Stops all requests and keeps the grants.
  * @property {(inviteUrl: string) => Promise<void>} joinZone Runs the Picker for an invitation.
  * @property {(request: {zoneId: string}) => Promise<void>} confirmZoneAccess Runs the Picker again.

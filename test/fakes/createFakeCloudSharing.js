@@ -17,7 +17,10 @@ export function createFakeCloudSharing({ cloud, device, provider }) {
       return { inviteUrl: provider === 'drive' ? `lidless://join/${zoneId}` : null };
     },
     listParticipants: () =>
-      cloud.getZone(device.userName).state.participants.map((participant) => ({ ...participant })),
+      cloud.getZone(device.userName).state.participants.map((participant) => ({
+        ...participant,
+        status: provider === 'drive' ? null : participant.status,
+      })),
     setParticipantRole({ participantId, role }) {
       getParticipant(participantId).role = role;
       cloud.emitChange();

@@ -69,6 +69,24 @@ function createZoneCalls({ cloud, device, photoStore, pageSize, notifyOtherDevic
   };
 }
 
+/** Connecting picks the account that was last signed in, or Ana's. */
+function createDriveConnection({ cloud, device, setUserName }) {
+  const userName = device.userName ?? 'Ana';
+  return {
+    getEmailAddress: async () => device.userName && `${device.userName.toLowerCase()}@example.com`,
+    connect: async () => setUserName(userName),
+    disconnect: async () => setUserName(null),
+    confirmZoneAccess: async () => cloud.emitChange(),
+    async joinZone(inviteUrl) {
+      const ownerName = getZoneOwnerName(inviteUrl.split('/').at(-1));
+      const participant = cloud.getZone(ownerName).findParticipant(userName);
+      if (!participant) throw createError('ACCESS_UNCONFIRMED', `${userName} is not invited`);
+      setUserName(userName);
+      cloud.putParticipant(ownerName, { userName, role: participant.role });
+    },
+  };
+}
+
 /**
  * One device's CloudStore on the in-memory `cloud`, signed out unless `userName` is given. Beyond
  * the contract it has `calls`, the requests that it received, and the controls at the end.
@@ -127,7 +145,7 @@ export function createFakeCloudStore({
     provider,
     maxBatchSize,
     photoDownloadMode: provider === 'drive' ? 'onDemand' : 'eager',
-    connection: null,
+    connection: provider === 'drive' ? createDriveConnection({ cloud, device, setUserName }) : null,
     getAccount: async () => ({
       status: device.userName ? 'available' : 'signedOut',
       accountId: device.userName,

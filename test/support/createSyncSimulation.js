@@ -1,0 +1,135 @@
+import { openSyncDevice, syncDevices } from './openSyncDevice';
+import { runRandomCommand } from './randomCommands';
+import { seedInventory } from './seedInventory';
+import { OWN_ZONE_ID } from '../../app/utils/records/recordTypes';
+
+const START_TIME = Date.UTC(2027, 0, 1);
+const HOUR_MS = 60 * 60 * 1000;
+const DEVICE_SETTINGS = [
+  { userName: 'Ana', clockOffsetMs: 0 },
+  { userName: 'Ana', clockOffsetMs: HOUR_MS },
+  { userName: 'Ben', clockOffsetMs: -HOUR_MS },
+];
+const LOCATIONS = {
+  Garage: { Top: [{ items: ['Hammer', 'Saw'] }], Floor: [{ items: ['Tent'] }] },
+};
+
+export const DEVICE_COUNT = DEVICE_SETTINGS.length;
+
+/** Lets a step run `hooks.beforeWrite` and `hooks.afterWrite` once, inside the engine's sync. */
+function addWriteHooks(cloudStore, hooks) {
+  async function runHook(name) {
+    const hook = hooks[name];
+    hooks[name] = null;
+    await hook?.();
+  }
+  async function write(request) {
+    await runHook('beforeWrite');
+    const results = await cloudStore.write(request);
+    await runHook('afterWrite');
+    return results;
+  }
+  return { ...cloudStore, write };
+}
+
+/**
+ * Two devices of the owner and one of an editor on `harness`, synced, with clocks an hour apart.
+ * Time and ids are counters, so that a history replays exactly.
+ */
+export async function createSyncSimulation(harness) {
+  const devices = [];
+  const acceptedWrites = [];
+  let time = START_TIME;
+  let idCount = 0;
+
+  function createId() {
+    idCount += 1;
+    return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+  }
+
+  for (const { userName, clockOffsetMs } of DEVICE_SETTINGS) {
+    const harnessDevice = await harness.createDevice(userName);
+    const hooks = {};
+    const device = await openSyncDevice({
+      ...harnessDevice,
+      harnessDevice,
+      hooks,
+      createId,
+      cloudStore: addWriteHooks(harnessDevice.cloudStore, hooks),
+      clock: { getTime: () => time + clockOffsetMs },
+      zoneId: OWN_ZONE_ID,
+    });
+    devices.push(device);
+  }
+  const [owner, , editor] = devices;
+  await owner.store.run(seedInventory, { locations: LOCATIONS });
+  await syncDevices(owner);
+  editor.zoneId = await harness.acceptInvitation({
+    ownerDevice: owner.harnessDevice,
+    memberDevice: editor.harnessDevice,
+    role: 'editor',
+  });
+  await syncDevices(...devices);
+
+  async function runCommand(index, command) {
+    acceptedWrites.push(...(await runRandomCommand(devices[index], command)));
+  }
+
+  async function restartDevice(index) {
+    devices[index] = await openSyncDevice(devices[index]);
+  }
+
+  async function syncWithHook(index, hookName, hook) {
+    const device = devices[index];
+    device.hooks[hookName] = hook;
+    await syncDevices(device);
+    device.hooks[hookName] = null;
+  }
+
+  const stepsByKind = {
+    edit: ({ index, command }) => runCommand(index, command),
+    sync: ({ index }) => syncDevices(devices[index]),
+    disconnect: ({ index }) => devices[index].network.setOnline(false),
+    reconnect: ({ index }) => devices[index].network.setOnline(true),
+    loseResponse: ({ index }) =>
+      syncWithHook(index, 'beforeWrite', () =>
+        devices[index].harnessDevice.dropNextWriteResponse(),
+      ),
+    editDuringUpload: ({ index, command }) =>
+      syncWithHook(index, 'afterWrite', () => runCommand(index, command)),
+    syncOtherBeforeUpload: ({ index }) =>
+      syncWithHook(index, 'beforeWrite', () => syncDevices(devices[(index + 1) % DEVICE_COUNT])),
+
+    // The old engine waits for ever for the response, as if its process had been killed.
+    async restartDuringUpload({ index }) {
+      await new Promise((resolve, reject) => {
+        syncWithHook(index, 'afterWrite', () => new Promise(() => resolve())).then(resolve, reject);
+      });
+      await restartDevice(index);
+    },
+
+    // Nothing reaches the disk after the chosen statement, as if the process had been killed there.
+    async restartDuringCommit({ index, statementCount }) {
+      const { database } = devices[index];
+      database.fillDisk({ afterWriteCount: statementCount });
+      await syncDevices(devices[index]);
+      database.freeDisk();
+      await restartDevice(index);
+    },
+  };
+
+  return {
+    devices,
+    acceptedWrites,
+    async runStep(step) {
+      time += step.elapsedMs;
+      await stepsByKind[step.kind](step);
+    },
+    /** Each device uploads in the first two rounds, of which one may lose its response. */
+    async settle() {
+      devices.forEach(({ network }) => network.setOnline(true));
+      await syncDevices(...devices, ...devices, ...devices);
+    },
+    close: () => devices.forEach(({ database }) => database.close()),
+  };
+}
