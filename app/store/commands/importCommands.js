@@ -1,0 +1,77 @@
+import { foldText } from '../../utils/text/foldText';
+import { getShelfKey, listNamedShelves, planImport } from '../planImport';
+import { aliasSchema, containerNameSchema, itemContentSchema, parseInput } from '../schemas';
+import { requireBinCapacity } from './guards';
+import { getNextSortIndex } from './shelfCommands';
+
+/** Creates the shelves and their missing locations. Returns every shelf's id by its key. */
+function createShelves(transaction, zoneId, newShelves) {
+  const savedLocations = transaction.snapshot.locations.filter((entry) => entry.zoneId === zoneId);
+  const savedShelves = listNamedShelves(transaction.snapshot, zoneId);
+  const shelfIdByKey = new Map(savedShelves.map((shelf) => [getShelfKey(shelf), shelf.id]));
+  const locationsByKey = new Map(
+    savedLocations.map(({ id, name, shelves }) => [
+      foldText(name),
+      { id, nextSortIndex: getNextSortIndex(shelves) },
+    ]),
+  );
+  let nextLocationIndex = getNextSortIndex(savedLocations);
+
+  function getOrCreateLocation(name) {
+    if (!locationsByKey.has(foldText(name))) {
+      const fields = {
+        name: parseInput(containerNameSchema, name),
+        sortIndex: nextLocationIndex++,
+        createdAt: transaction.now,
+      };
+      const { id } = transaction.createRecord({ zoneId, type: 'location', fields });
+      locationsByKey.set(foldText(name), { id, nextSortIndex: 0 });
+    }
+    return locationsByKey.get(foldText(name));
+  }
+
+  for (const shelf of newShelves) {
+    const location = getOrCreateLocation(shelf.locationName);
+    const fields = {
+      locationId: location.id,
+      name: parseInput(containerNameSchema, shelf.shelfName),
+      sortIndex: location.nextSortIndex++,
+    };
+    const { id } = transaction.createRecord({ zoneId, type: 'shelf', fields });
+    shelfIdByKey.set(getShelfKey(shelf), id);
+  }
+  return shelfIdByKey;
+}
+
+/** `createdAt` orders a bin's items, so the new ones follow the saved ones in the file's order. */
+function appendItems(transaction, { id: binId, zoneId, items = [] }, newItems) {
+  let createdAt = Math.max(transaction.now, items.at(-1)?.createdAt ?? 0);
+  for (const item of newItems) {
+    createdAt += 1;
+    const content = parseInput(itemContentSchema, item);
+    const fields = { binId, content, source: 'typed', createdAt };
+    transaction.createRecord({ zoneId, type: 'item', fields });
+  }
+}
+
+/** Adds what planImport finds new in `input.rows`, changes nothing saved, and returns the plan. */
+export function importRows(transaction, input) {
+  const { zoneId } = input;
+  const plan = planImport(transaction, input);
+  const shelfIdByKey = createShelves(transaction, zoneId, plan.newShelves);
+  requireBinCapacity(transaction, zoneId, plan.newBins.length);
+
+  for (const newBin of plan.newBins) {
+    const fields = {
+      shelfId: shelfIdByKey.get(getShelfKey(newBin)),
+      code: newBin.code,
+      importedCode: newBin.importedCode,
+      labelAlias: parseInput(aliasSchema, newBin.labelAlias),
+      createdBy: transaction.reader.getMetadata('accountId'),
+    };
+    const bin = transaction.createRecord({ zoneId, type: 'bin', fields });
+    appendItems(transaction, bin, newBin.items);
+  }
+  for (const { bin, newItems } of plan.matchedBins) appendItems(transaction, bin, newItems);
+  return plan;
+}
