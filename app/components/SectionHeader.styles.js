@@ -11,5 +11,5 @@ export default StyleSheet.create({
     marginTop: 8,
     paddingLeft: 4,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 80, paddingVertical: 6 },
 });

@@ -26,6 +26,7 @@ export function useBinMenu({ bin, onSelectItems, onDeleted }) {
     {
       icon: 'scan-outline',
       title: t('bin.useExistingLabel'),
+      subtitle: t('bin.useExistingLabelHint'),
       onPress: () => navigation.navigate('ReadLabel', { binId: bin.id }),
     },
     nfcWriter.isSupported && {

@@ -22,6 +22,9 @@
       * {
         scrollbar-width: none;
       }
+      .__expo_fast_refresh {
+        display: none !important;
+      }
       input,
       textarea {
         outline: none;

@@ -16,7 +16,10 @@ const test = baseTest.extend({
 /** Opens the app without the panel. `settings` are the preview's URL parameters. */
 async function openPreview(page, settings = {}) {
   await page.goto(`/?${new URLSearchParams({ ...settings, panel: 'hidden' })}`);
-  await page.getByRole('tablist').waitFor({ state: 'attached', timeout: 180000 });
+  await page
+    .locator('[role=tablist], [role=heading], h1')
+    .first()
+    .waitFor({ state: 'attached', timeout: 180000 });
 }
 
 /** Changes a setting, or runs an action, as the preview's panel does. */

@@ -9,5 +9,6 @@ export default StyleSheet.create({
   large: { paddingHorizontal: 12, borderRadius: 8 },
   codeText: { fontFamily: fonts.extraBold, fontSize: 13, lineHeight: 21, color: colors.onSticker },
   aliasText: { fontFamily: fonts.marker, fontSize: 13, lineHeight: 21, color: colors.onTape },
+  wrappedText: { fontSize: 16, lineHeight: 20, paddingVertical: 9 },
   largeText: { fontSize: 24, lineHeight: 38 },
 });

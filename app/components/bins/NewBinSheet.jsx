@@ -51,7 +51,7 @@ export default function NewBinSheet({ binId, isInPicker = false, onClose }) {
         <ListRow
           hasChevron
           icon="create-outline"
-          title={t('newBin.typeLabel')}
+          title={t('bin.typeLabel')}
           onPress={() => promptForAlias(bin)}
         />
         {!isInPicker && (
@@ -59,6 +59,7 @@ export default function NewBinSheet({ binId, isInPicker = false, onClose }) {
             hasChevron
             icon="scan-outline"
             title={t('bin.useExistingLabel')}
+            subtitle={t('bin.useExistingLabelHint')}
             onPress={() => onClose('ReadLabel')}
           />
         )}

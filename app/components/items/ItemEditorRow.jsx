@@ -35,13 +35,22 @@ export default function ItemEditorRow({ row, badge, onChange, onEdit, onRemove }
         </Touchable>
       )}
       <Touchable aria-label={t('editor.edit', { name })} onPress={onEdit} style={styles.texts}>
-        <AppText variant="row" color={isChecked === false ? 'secondaryText' : 'text'}>
+        <AppText
+          variant="row"
+          numberOfLines={3}
+          color={isChecked === false ? 'secondaryText' : 'text'}
+        >
           {name}
         </AppText>
         {Boolean(brand || badge) && (
           <View style={styles.details}>
             {Boolean(brand) && (
-              <AppText variant="secondary" color="secondaryText" style={styles.brand}>
+              <AppText
+                variant="secondary"
+                color="secondaryText"
+                numberOfLines={1}
+                style={styles.brand}
+              >
                 {brand}
               </AppText>
             )}

@@ -29,7 +29,7 @@ export default function ItemRow({ item, isSelected, onPress, onLongPress, onPutB
           </AppText>
         )}
       </View>
-      {item.quantity > 1 && (
+      {item.quantity > 1 && !isCheckedOut && (
         <AppText color="secondaryText">{`×${formatNumber(item.quantity)}`}</AppText>
       )}
     </>

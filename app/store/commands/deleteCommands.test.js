@@ -1,0 +1,48 @@
+import { createBin } from './binCommands';
+import { deleteRecords, restoreRecords } from './deleteCommands';
+import { getBinByCode, getItemNames, openTestStore } from '../../../test/support/openTestStore';
+
+const locations = { Garage: { Top: [{ items: ['Tent'] }, {}], Floor: [{}, {}, {}] } };
+
+async function openGarage(zone) {
+  const store = await openTestStore({ locations, zone });
+  const [location] = store.getSnapshot().locations;
+  const [top, floor] = location.shelves;
+  return { store, location, top, floor };
+}
+
+test('hides every bin of a deleted location', async () => {
+  const { store, location } = await openGarage();
+  await store.run(deleteRecords, { ids: [location.id] });
+  expect(store.getSnapshot().bins).toEqual([]);
+});
+
+test('rejects an editor who deletes a location', async () => {
+  const { store, location } = await openGarage({ id: 'ana', role: 'editor', ownerName: 'Ana' });
+  await expect(store.run(deleteRecords, { ids: [location.id] })).rejects.toMatchObject({
+    code: 'OWNER_ONLY',
+  });
+});
+
+test('restores the deleted shelf of a restored bin', async () => {
+  const { store, top } = await openGarage();
+  await store.run(deleteRecords, { ids: [top.bins[0].id, top.id] });
+  await store.run(restoreRecords, { ids: [top.bins[0].id] });
+  expect(getItemNames(getBinByCode(store.getSnapshot(), 'B001'))).toEqual(['Tent']);
+});
+
+test('leaves a separately deleted bin deleted when its shelf is restored', async () => {
+  const { store, top } = await openGarage();
+  await store.run(deleteRecords, { ids: [top.bins[0].id, top.id] });
+  await store.run(restoreRecords, { ids: [top.id] });
+  expect(getBinByCode(store.getSnapshot(), 'B001')).toBeUndefined();
+});
+
+test('counts every bin of a restored shelf toward the free limit', async () => {
+  const { store, top, floor } = await openGarage();
+  await store.run(deleteRecords, { ids: [top.id] });
+  await store.run(createBin, { shelfId: floor.id });
+  await expect(store.run(restoreRecords, { ids: [top.id] })).rejects.toMatchObject({
+    code: 'FREE_LIMIT',
+  });
+});
