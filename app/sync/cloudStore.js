@@ -23,8 +23,8 @@
  *   PhotoStore. PHOTO_MISSING means that the file has not been uploaded yet.
  * @property {(request: PhotoRequest) => Promise<void>} deletePhotos Idempotent.
  * @property {(request: ShareRequest) => Promise<{inviteUrl: string|null}>} share Invites to the own
- *   zone. iCloud presents the system's sharing sheet and returns no URL. Drive needs
- *   `emailAddress` and returns the join link for the caller to send.
+ *   zone, which it creates when missing. iCloud presents the system's sharing sheet and returns no
+ *   URL. Drive needs `emailAddress` and returns the join link for the caller to send.
  * @property {() => Promise<Participant[]>} listParticipants Members of the own zone, without the owner.
  * @property {(request: {participantId: string, role: Role}) => Promise<void>} setParticipantRole
  * @property {(request: {participantId: string}) => Promise<void>} removeParticipant
@@ -79,4 +79,14 @@
  * @property {(request: {zoneId: string}) => Promise<void>} confirmZoneAccess Runs the Picker again.
  */
 
-export const TRANSIENT_ERROR_CODES = ['OFFLINE', 'CLOUD_UNAVAILABLE', 'RATE_LIMITED'];
+/**
+ * After one of these, a request for another zone would fail too. The engine raises the last two
+ * itself (see openAccount.js).
+ */
+export const DEVICE_ERROR_CODES = [
+  'OFFLINE',
+  'RATE_LIMITED',
+  'SIGNED_OUT',
+  'ACCOUNT_CHANGED',
+  'SYNC_STOPPED',
+];

@@ -1,9 +1,9 @@
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
+import { DEVICE_ERROR_CODES } from './cloudStore';
 import { getPhotoKey, markPhotos, trackPhotos, untrackPhotos } from './commands/photoCommands';
 import { findZone, listTrackedPhotos } from './syncMetadata';
-import { DEVICE_ERROR_CODES } from './syncZones';
 import { createError } from '../utils/errors/createError';
 
 // Drive rewrites a whole pack per request, so large batches of neighbouring bins cost least. A small

@@ -1,5 +1,5 @@
 import { adoptAccount } from './commands/zoneCommands';
-import { ACCOUNT_ID_KEY } from './syncMetadata';
+import { ACCOUNT_ID_KEY, hasUserRecords } from './syncMetadata';
 import { createError } from '../utils/errors/createError';
 
 const BOUND_METHOD_NAMES = [
@@ -25,12 +25,6 @@ function requireSameAccount(accountId, expectedAccountId) {
   throw createError('ACCOUNT_CHANGED', "The signed-in accountId differs from the device's");
 }
 
-/** The zone record alone is nothing that the user entered. */
-function hasUserRecords(reader) {
-  const records = reader.listZones().flatMap(({ id }) => reader.listRecords(id));
-  return records.some(({ type }) => type !== 'zone');
-}
-
 /**
  * Resolves to a CloudStore for the account that the device's records belong to, or rejects with
  * SIGNED_OUT or ACCOUNT_CHANGED. The user can switch accounts at any moment, so its calls check the
@@ -39,10 +33,11 @@ function hasUserRecords(reader) {
 export async function openAccount({ store, cloudStore, isStopped }) {
   const accountId = await getAccountId(cloudStore);
   await store.run((transaction) => {
-    const storedAccountId = transaction.reader.getMetadata(ACCOUNT_ID_KEY);
+    const { reader } = transaction;
+    const storedAccountId = reader.getMetadata(ACCOUNT_ID_KEY);
     if (storedAccountId === accountId) return;
     const isFirstAccount = storedAccountId === null;
-    if (!isFirstAccount && hasUserRecords(transaction.reader)) {
+    if (!isFirstAccount && reader.listZones().some(({ id }) => hasUserRecords(reader, id))) {
       requireSameAccount(accountId, storedAccountId);
     }
     adoptAccount(transaction, { accountId, shouldKeepRecords: isFirstAccount });
@@ -62,7 +57,7 @@ export async function openAccount({ store, cloudStore, isStopped }) {
     }
   };
 
-  const { maxBatchSize, photoDownloadMode } = cloudStore;
+  const { provider, maxBatchSize, photoDownloadMode } = cloudStore;
   const methods = Object.fromEntries(BOUND_METHOD_NAMES.map((name) => [name, bindMethod(name)]));
-  return { maxBatchSize, photoDownloadMode, ...methods };
+  return { provider, maxBatchSize, photoDownloadMode, ...methods };
 }

@@ -26,7 +26,8 @@ export async function readPages({ cloudStore }, { zoneId, cursor }, processPage)
 /** Merges the zone's remote changes. An interrupted pull resumes after its last whole page. */
 export async function pullZone(context, zoneId) {
   const { store, uploadedIds, onProgress } = context;
-  const { cursor, isComplete } = getPullState(store.reader, zoneId);
+  const { cursor, isComplete: wasComplete } = getPullState(store.reader, zoneId);
+  const isComplete = wasComplete && cursor !== null;
   let mergedCount = 0;
 
   // Drive lists every row after any change, and most of them are already known.

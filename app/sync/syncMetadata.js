@@ -18,7 +18,6 @@
  * @property {'ownEditHidden'|'remoteEditHidden'|'changesRejected'|'accessEnding'|'accessEnded'} kind
  * @property {string[]} [recordIds] The edited records that a deletion hides.
  * @property {ChangeDescription[]} [changes] The edits that the cloud did not get.
- * @property {string|null} [ownerName]
  */
 
 export const ACCOUNT_ID_KEY = 'accountId';
@@ -45,4 +44,9 @@ export function isAccessEnding(reader, zoneId) {
   return listNotices(reader).some(
     (notice) => notice.kind === 'accessEnding' && notice.zoneId === zoneId,
   );
+}
+
+/** The zone record alone is nothing that the user entered. */
+export function hasUserRecords(reader, zoneId) {
+  return reader.listRecords(zoneId).some(({ type }) => type !== 'zone');
 }

@@ -1,8 +1,13 @@
-import { completeFullRead, revertPendingRecords } from './commands/recordCommands';
-import { endZoneAccess, makeZoneReadOnly, resetCloudState } from './commands/zoneCommands';
+import { revertPendingRecords } from './commands/recordCommands';
+import {
+  endZoneAccess,
+  makeZoneReadOnly,
+  resetCloudState,
+  skipEmptyOwnZone,
+} from './commands/zoneCommands';
 import { checkCloudRecord, pullZone, readPages } from './pullZone';
 import { pushZone } from './pushZone';
-import { getPullState } from './syncMetadata';
+import { hasUserRecords } from './syncMetadata';
 import { OWN_ZONE_ID } from '../utils/records/recordTypes';
 
 const ABSENT_ZONE_CODES = ['ZONE_MISSING', 'ZONE_DELETED_BY_USER'];
@@ -37,10 +42,8 @@ async function recoverOwnZone(context, error) {
   const { store } = context;
   const zoneId = OWN_ZONE_ID;
   // Nothing is created in the cloud of someone who owns nothing, such as a household member.
-  if (store.reader.listRecords(zoneId).length === 0) {
-    if (!getPullState(store.reader, zoneId).isComplete) {
-      await store.run(completeFullRead, { zoneId });
-    }
+  if (!hasUserRecords(store.reader, zoneId)) {
+    await store.run(skipEmptyOwnZone);
     return;
   }
   if (error.code === 'ZONE_DELETED_BY_USER') throw error;

@@ -1,3 +1,4 @@
+import { DEVICE_ERROR_CODES } from './cloudStore';
 import { endZoneAccess, markSynced, putSharedZone } from './commands/zoneCommands';
 import { syncZone } from './syncZone';
 import { OWN_ZONE_ID } from '../utils/records/recordTypes';
@@ -13,18 +14,11 @@ import { OWN_ZONE_ID } from '../utils/records/recordTypes';
  * @property {(progress: SyncProgress) => void} onProgress
  */
 
-/** After one of these, a request for another zone would fail too. */
-export const DEVICE_ERROR_CODES = [
-  'OFFLINE',
-  'RATE_LIMITED',
-  'SIGNED_OUT',
-  'ACCOUNT_CHANGED',
-  'SYNC_STOPPED',
-];
-
-async function updateZones({ store }, cloudZones) {
+async function updateZones({ store, cloudStore }, cloudZones) {
+  // Apple's terms let an app show the name of a share's owner, but not store it.
+  const isOwnerNameTransient = cloudStore.provider === 'icloud';
   for (const zone of cloudZones) {
-    if (zone.id !== OWN_ZONE_ID) await store.run(putSharedZone, zone);
+    if (zone.id !== OWN_ZONE_ID) await store.run(putSharedZone, { ...zone, isOwnerNameTransient });
   }
   for (const { id: zoneId } of store.reader.listZones()) {
     const isListed = zoneId === OWN_ZONE_ID || cloudZones.some(({ id }) => id === zoneId);

@@ -1,3 +1,4 @@
+import { createSequentialIds } from './createSequentialIds';
 import { openSyncDevice, syncDevices } from './openSyncDevice';
 import { runRandomCommand } from './randomCommands';
 import { seedInventory } from './seedInventory';
@@ -40,12 +41,7 @@ export async function createSyncSimulation(harness) {
   const devices = [];
   const acceptedWrites = [];
   let time = START_TIME;
-  let idCount = 0;
-
-  function createId() {
-    idCount += 1;
-    return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
-  }
+  const createId = createSequentialIds();
 
   for (const { userName, clockOffsetMs } of DEVICE_SETTINGS) {
     const harnessDevice = await harness.createDevice(userName);

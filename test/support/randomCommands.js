@@ -2,6 +2,7 @@ import { createBin, setBinAlias } from '../../app/store/commands/binCommands';
 import { deleteRecords, restoreRecords } from '../../app/store/commands/deleteCommands';
 import { checkOutItem, saveBinContents } from '../../app/store/commands/itemCommands';
 import { moveBins, moveItems } from '../../app/store/commands/moveCommands';
+import { purgeRecords } from '../../app/store/commands/purgeCommands';
 import { createShelf, renameShelf, reorderShelves } from '../../app/store/commands/shelfCommands';
 
 // Each builder returns `[command, input]`. `pickId(type)` chooses one of the zone's records, deleted
@@ -39,8 +40,12 @@ const BUILDERS_BY_NAME = {
   deleteItem: ({ pickId }) => [deleteRecords, { ids: [pickId('item')] }],
   deleteBin: ({ pickId }) => [deleteRecords, { ids: [pickId('bin')] }],
   deleteShelf: ({ pickId }) => [deleteRecords, { ids: [pickId('shelf')] }],
-  restoreItem: ({ pickId }) => [restoreRecords, { ids: [pickId('item')] }],
-  restoreBin: ({ pickId }) => [restoreRecords, { ids: [pickId('bin')] }],
+  restoreItem: ({ pickId, text }) => [
+    restoreRecords,
+    { ids: [pickId('item')], fallbackName: text },
+  ],
+  restoreBin: ({ pickId, text }) => [restoreRecords, { ids: [pickId('bin')], fallbackName: text }],
+  purgeBin: ({ zoneId, pickId }) => [purgeRecords, { targets: [{ zoneId, id: pickId('bin') }] }],
 };
 
 export const COMMAND_NAMES = Object.keys(BUILDERS_BY_NAME);

@@ -84,6 +84,6 @@ export function revertPendingRecords(transaction, { zoneId, cloudRecordsById }) 
     if (!remote || hasNewerFields(record, remote)) changes.push(describeChange(reader, record));
   }
   if (changes.length === 0) return;
-  const { ownerName } = findZone(reader, zoneId);
-  updateNotices(transaction, { added: [{ kind: 'changesRejected', zoneId, ownerName, changes }] });
+
+  updateNotices(transaction, { added: [{ kind: 'changesRejected', zoneId, changes }] });
 }

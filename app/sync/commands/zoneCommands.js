@@ -1,10 +1,11 @@
 import isEqual from 'lodash/isEqual';
 
-import { OWN_ZONE_ID } from '../../utils/records/recordTypes';
+import { OWN_ZONE_ID, ZONE_RECORD_ID } from '../../utils/records/recordTypes';
 import { describeChange } from '../describeChange';
 import {
   ACCOUNT_ID_KEY,
   findZone,
+  getPullState,
   getPullStateKey,
   INITIAL_PULL_STATE,
   isAccessEnding,
@@ -14,8 +15,8 @@ import { updateNotices } from './noticeCommands';
 import { markPhotosNotInCloud } from './photoCommands';
 
 /** Adds or updates a shared zone that the cloud lists. */
-export function putSharedZone(transaction, { id, role, ownerName }) {
-  const zone = { id, role, ownerName };
+export function putSharedZone(transaction, { id, role, ownerName, isOwnerNameTransient }) {
+  const zone = { id, role, ownerName, isOwnerNameTransient };
   const current = findZone(transaction.reader, id);
   if (!current) transaction.setMetadata(getPullStateKey(id), INITIAL_PULL_STATE);
   if (!isEqual(zone, current)) transaction.putZone(zone);
@@ -35,13 +36,12 @@ export function endZoneAccess(transaction, { zoneId }) {
   const { reader } = transaction;
   if (isAccessEnding(reader, zoneId)) return;
 
-  const { ownerName } = findZone(reader, zoneId);
   const changes = reader.listPendingRecords(zoneId).map((record) => describeChange(reader, record));
   if (changes.length > 0) makeZoneReadOnly(transaction, { zoneId });
   else transaction.removeZone(zoneId);
 
   const kind = changes.length > 0 ? 'accessEnding' : 'accessEnded';
-  updateNotices(transaction, { added: [{ kind, zoneId, ownerName, changes }] });
+  updateNotices(transaction, { added: [{ kind, zoneId, changes }] });
 }
 
 export function removeSharedZone(transaction, { zoneId }) {
@@ -58,6 +58,22 @@ export function resetCloudState(transaction, { zoneIds }) {
     }
   }
   markPhotosNotInCloud(transaction, { zoneIds });
+}
+
+/**
+ * Ends the sync of an own zone that holds nothing of the user's and does not exist in the cloud.
+ * Its zone record is queued again by the first read of a zone that does exist.
+ */
+export function skipEmptyOwnZone(transaction) {
+  const { reader } = transaction;
+  const pullState = { cursor: null, isComplete: true };
+  if (!isEqual(getPullState(reader, OWN_ZONE_ID), pullState)) {
+    transaction.setMetadata(getPullStateKey(OWN_ZONE_ID), pullState);
+  }
+  const record = reader.getRecord(OWN_ZONE_ID, ZONE_RECORD_ID);
+  if (record && (record.isPending || record.cloudVersion !== null)) {
+    transaction.putRecord({ ...record, cloudVersion: null, isPending: false });
+  }
 }
 
 /** Binds the device to `accountId`. Its records then merge into that account, or are removed. */

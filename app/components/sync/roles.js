@@ -1,0 +1,3 @@
+export const MEMBER_ROLES = ['editor', 'viewer'];
+
+export const ICONS_BY_ROLE = { editor: 'create-outline', viewer: 'eye-outline' };
