@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { DEVICES } from './devices';
+import { DEVICES } from '../test/support/devices';
 import styles from './PreviewHost.styles';
 import { PREVIEW_OPTIONS } from './previewOptions';
 import { createPreviewSettings } from './previewSettings';

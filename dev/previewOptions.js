@@ -1,4 +1,4 @@
-import { DEVICES } from './devices';
+import { DEVICES } from '../test/support/devices';
 import { BILLING_OPTIONS } from './services/billing';
 import { CAPTURE_OPTIONS } from './services/capture';
 import { CLOUD_OPTIONS } from './services/cloud';

@@ -1,6 +1,6 @@
 import { createDatabase } from '../../app/services/database';
 import { createFakeCameraPermission, createFakePosture } from '../../test/fakes/basicFakes';
-import { DEVICES } from '../devices';
+import { DEVICES } from '../../test/support/devices';
 
 /** The real expo-sqlite, with the failures that the panel's Disk option selects. */
 export function createPreviewDatabase(settings) {

@@ -4,6 +4,12 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });
 
+// The app runs on real timers, so the navigator and closing sheets update state between the steps
+// of a test. Each step still runs in act(); this only stops React from warning about the rest.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
