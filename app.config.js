@@ -8,6 +8,13 @@ const APPLICATION_ID = 'app.lidless';
 const linkHost = process.env.LIDLESS_LINK_HOST || undefined;
 const isPrivateCloudComputeEnabled = process.env.LIDLESS_PRIVATE_CLOUD_COMPUTE === '1';
 
+function declareApiUse(category, reasons) {
+  return {
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  };
+}
+
 module.exports = {
   name: 'Lidless',
   slug: 'lidless',
@@ -24,6 +31,18 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // React Native and the Expo modules call these APIs.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        declareApiUse('UserDefaults', ['CA92.1']),
+        declareApiUse('FileTimestamp', ['C617.1', '3B52.1']),
+        declareApiUse('DiskSpace', ['E174.1']),
+        declareApiUse('SystemBootTime', ['35F9.1']),
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -37,17 +37,25 @@ describe.each(targets)('$name on $platform', ({ classNames, javaScript, nativeSo
   });
 
   test('has the name that JavaScript requires', () => {
-    expect(listMatches(nativeSource, /\bName\("(\w+)"\)/g)).toEqual(listMatches(javaScript, /NativeModule\('(\w+)'\)/g));
+    expect(listMatches(nativeSource, /^\s*Name\("(\w+)"\)/gm)).toEqual(
+      listMatches(javaScript, /NativeModule\('(\w+)'\)/g),
+    );
   });
 
   test('defines every function that JavaScript calls', () => {
-    const definedNames = ['addListener', ...listMatches(nativeSource, /Function\("(\w+)"\)/g)];
+    const definedNames = [
+      'addListener',
+      ...listMatches(nativeSource, /Function(?:<.+>)?\("(\w+)"\)/g),
+    ];
     expect(calledNames).not.toEqual([]);
     expect(calledNames.filter((name) => !definedNames.includes(name))).toEqual([]);
   });
 
   test('declares every event that JavaScript listens to', () => {
-    const declaredNames = listMatches(listMatches(nativeSource, /\bEvents\(([^)]*)\)/g).join(), /"(\w+)"/g);
+    const declaredNames = listMatches(
+      listMatches(nativeSource, /\bEvents\(([^)]*)\)/g).join(),
+      /"(\w+)"/g,
+    );
     const listenedNames = listMatches(javaScript, /addListener\(\s*'(\w+)'/g);
     expect(listenedNames.filter((name) => !declaredNames.includes(name))).toEqual([]);
   });

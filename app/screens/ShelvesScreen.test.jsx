@@ -15,7 +15,7 @@ const locations = {
 };
 
 // Jest's ScrollView has no native tag for the drag list's auto-scroll to observe.
-jest.mock('react-native-reanimated/src/hook/useScrollOffset', () => ({
+jest.mock('react-native-reanimated/lib/module/hook/useScrollOffset', () => ({
   useScrollOffset: (_scrollViewRef, offset) => offset,
 }));
 

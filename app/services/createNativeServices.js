@@ -41,7 +41,7 @@ export function createNativeServices() {
     ...baseServices,
     appVersion: Constants.expoConfig.version,
     assistant: createAssistant(),
-    billing: createBilling(),
+    billing: createBilling(baseServices),
     camera: { ...createCameraPermission(), PeekCamera, CaptureCamera },
     cloudStore: createCloudStore(baseServices),
     database: createDatabase(),

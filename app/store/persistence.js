@@ -52,7 +52,9 @@ export function writeChangeSet(connection, changeSet) {
       await connection.runAsync('DELETE FROM records WHERE zone_id = ? AND id = ?', [zoneId, id]);
     }
     for (const zone of changeSet.zones) {
-      const parameters = [zone.id, JSON.stringify(zone)];
+      // Apple's terms allow showing an iCloud user's name, but not storing it.
+      const storedZone = zone.isOwnerNameTransient ? { ...zone, ownerName: null } : zone;
+      const parameters = [zone.id, JSON.stringify(storedZone)];
       await connection.runAsync('INSERT OR REPLACE INTO zones VALUES (?, ?)', parameters);
     }
     for (const records of chunk(changeSet.records, RECORDS_PER_STATEMENT)) {

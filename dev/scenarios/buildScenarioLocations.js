@@ -3,14 +3,28 @@ import { SAMPLE_LOCATIONS } from './sampleLocations';
 import { generateLocations } from '../../test/support/generateLocations';
 import { drawOpenBin } from '../drawings/drawOpenBin';
 
-const LARGE_ITEM_COUNT = 10000;
+function generateBins(binCount, itemsPerBin) {
+  const options = { itemCount: binCount * itemsPerBin, itemsPerBin, binsPerShelf: binCount };
+  return generateLocations(options)['Room 1']['Shelf 1'];
+}
+
+/** About 10,000 items, in the longest lists that benchmarks/scrolling.spec.js scrolls. */
+function generateLargeLocations() {
+  return {
+    Warehouse: {
+      'Shelf of 200 bins': generateBins(200, 3),
+      'Shelf of 2000 bins': generateBins(2000, 2),
+      'Shelf of full bins': [...generateBins(1, 500), ...generateBins(1, 5000)],
+    },
+  };
+}
 
 const LOCATION_BUILDERS = {
   empty: () => ({}),
   sample: () => SAMPLE_LOCATIONS,
   free: () => ({ Garage: { 'Top shelf': SAMPLE_LOCATIONS.Garage['Top shelf'].slice(0, 3) } }),
   longest: () => LONGEST_LOCATIONS,
-  large: () => generateLocations({ itemCount: LARGE_ITEM_COUNT, binsPerShelf: 200 }),
+  large: generateLargeLocations,
 };
 
 /** Returns the scenario in seedInventory's form, after drawing its photos into `photoStore`. */
