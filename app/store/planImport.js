@@ -11,9 +11,9 @@ import { foldText } from '../utils/text/foldText';
  *
  * @typedef {object} ImportPlan
  * @property {{locationName: string, shelfName: string}[]} newShelves
- * @property {{locationName, shelfName, code, importedCode, labelAlias, items}[]} newBins
- *   `importedCode` is the file's code when that was taken, and otherwise null.
- * @property {{bin: SavedBin, newItems: object[], conflicts: object[]}[]} matchedBins
+ * @property {{locationName, shelfName, code, takenCode, labelAlias, importKey, items}[]} newBins
+ *   `takenCode` is the file's code when that was taken, and otherwise null.
+ * @property {{bin: SavedBin, importKey, newItems: object[], conflicts: object[]}[]} matchedBins
  * @property {number} newItemCount
  * @property {number} savedItemCount The file's items that are already in their bin.
  */
@@ -33,8 +33,8 @@ export function listNamedShelves(snapshot, zoneId) {
 function listSavedBins(reader, shelves) {
   return shelves.flatMap(({ bins, locationName, shelfName }) =>
     bins.map((bin) => {
-      const importedCode = reader.getRecord(bin.zoneId, bin.id).fields.importedCode ?? null;
-      return { ...bin, locationName, shelfName, importedCode };
+      const importKey = reader.getRecord(bin.zoneId, bin.id).fields.importKey ?? null;
+      return { ...bin, locationName, shelfName, importKey };
     }),
   );
 }
@@ -51,10 +51,10 @@ function assignCodes(reader, zoneId, fileBins) {
   return fileBins.map(({ binCode, ...fileBin }) => {
     if (binCode && !usedCodes.has(binCode)) {
       usedCodes.add(binCode);
-      return { ...fileBin, code: binCode, importedCode: null };
+      return { ...fileBin, code: binCode, takenCode: null };
     }
     highestCodeNumber += 1;
-    return { ...fileBin, code: formatBinCode(highestCodeNumber), importedCode: binCode };
+    return { ...fileBin, code: formatBinCode(highestCodeNumber), takenCode: binCode };
   });
 }
 
@@ -83,6 +83,7 @@ export function planImport({ reader, snapshot }, { zoneId, rows, defaultName }) 
   const newBins = assignCodes(reader, zoneId, unmatchedBins);
   const matchedBins = Array.from(savedBinByFileBin, ([fileBin, bin]) => ({
     bin,
+    importKey: fileBin.importKey,
     ...compareItems(fileBin.items, bin.items),
   }));
   const emptyShelfRows = rows.filter((row) => !row.binCode && !row.labelAlias);

@@ -86,4 +86,10 @@ export async function restoreBackup({ store, photoStore, backup, reportProgress 
     for (const fileRef of writtenFileRefs) await photoStore.removePhoto(fileRef);
     throw error;
   }
+
+  // Until the commit no record referred to these files, so a cleanup may have removed some.
+  for (const fileRef of writtenFileRefs) {
+    if (photoStore.getUri(fileRef)) continue;
+    await photoStore.writeBytes(fileRef, await backup.readPhoto(fileRef));
+  }
 }

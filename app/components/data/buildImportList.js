@@ -16,9 +16,9 @@ function describeWarning({ rowNumber, code, value }, t) {
 
 function listNotes({ plan, warnings }, t) {
   const codeNotes = plan.newBins
-    .filter((bin) => bin.importedCode)
-    .map(({ importedCode, code }) => ({
-      title: t('csvImport.newCode.title', { importedCode, code }),
+    .filter((bin) => bin.takenCode)
+    .map(({ takenCode, code }) => ({
+      title: t('csvImport.newCode.title', { takenCode, code }),
       message: t('csvImport.newCode.message'),
     }));
   const quantityNotes = plan.matchedBins.flatMap(({ bin, conflicts }) =>

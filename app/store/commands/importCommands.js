@@ -54,7 +54,7 @@ function appendItems(transaction, { id: binId, zoneId, items = [] }, newItems) {
   }
 }
 
-/** Adds what planImport finds new in `input.rows`, changes nothing saved, and returns the plan. */
+/** Adds what planImport finds new in `input.rows`, and returns the plan. No saved item changes. */
 export function importRows(transaction, input) {
   const { zoneId } = input;
   const plan = planImport(transaction, input);
@@ -65,13 +65,17 @@ export function importRows(transaction, input) {
     const fields = {
       shelfId: shelfIdByKey.get(getShelfKey(newBin)),
       code: newBin.code,
-      importedCode: newBin.importedCode,
+      importKey: newBin.importKey,
       labelAlias: parseInput(aliasSchema, newBin.labelAlias),
       createdBy: transaction.reader.getMetadata('accountId'),
     };
     const bin = transaction.createRecord({ zoneId, type: 'bin', fields });
     appendItems(transaction, bin, newBin.items);
   }
-  for (const { bin, newItems } of plan.matchedBins) appendItems(transaction, bin, newItems);
+  for (const { bin, importKey, newItems } of plan.matchedBins) {
+    if (newItems.length === 0) continue;
+    transaction.updateRecord(transaction.reader.getRecord(zoneId, bin.id), { importKey });
+    appendItems(transaction, bin, newItems);
+  }
   return plan;
 }

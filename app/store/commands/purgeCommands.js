@@ -4,7 +4,15 @@ import { isDeleted, OWN_ZONE_ID } from '../../utils/records/recordTypes';
 import { listDescendants } from '../recordTree';
 
 /** The fields that "Remove for good" erases. Ids, parent ids and bin codes remain. */
-export const CONTENT_FIELDS = ['name', 'labelAlias', 'tagId', 'content', 'checkoutNote', 'fileRef'];
+export const CONTENT_FIELDS = [
+  'name',
+  'labelAlias',
+  'tagId',
+  'importKey',
+  'content',
+  'checkoutNote',
+  'fileRef',
+];
 
 const ERASED_CONTENT = Object.fromEntries(CONTENT_FIELDS.map((name) => [name, null]));
 

@@ -32,5 +32,6 @@ export async function writeBackup({ records, createdAt, photoStore, writeBytes, 
     await reportProgress(index / fileRefs.length);
     zipWriter.addEntry(getPhotoEntryName(fileRef), await photoStore.readBytes(fileRef));
   }
+  await reportProgress(1);
   zipWriter.finishArchive();
 }

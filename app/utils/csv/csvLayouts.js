@@ -49,8 +49,11 @@ const HOMEBOX_LAYOUT = {
   buildEntry: ({ path, ...itemCells }) => buildPathEntry(splitPath(path), itemCells),
 };
 
+// OpenBin writes no location, shelf or brand, but a sheet with its other headers may add them.
 const OPENBIN_LAYOUT = {
   headersByField: {
+    location: ['location'],
+    shelf: ['shelf'],
     binName: ['bin name'],
     area: ['area'],
     name: ['item'],
@@ -58,8 +61,8 @@ const OPENBIN_LAYOUT = {
     quantity: ['quantity'],
   },
   requiredFields: ['binName', 'area', 'name', 'quantity'],
-  buildEntry: ({ binName, area, ...itemCells }) =>
-    buildPathEntry(binName ? [...splitPath(area), binName] : [], itemCells),
+  buildEntry: ({ location, area, shelf, binName, ...itemCells }) =>
+    buildPathEntry(binName ? [location, ...splitPath(area), shelf, binName] : [], itemCells),
 };
 
 const SORTLY_LAYOUT = {

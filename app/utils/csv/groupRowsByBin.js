@@ -4,6 +4,7 @@ import { foldText } from '../text/foldText';
  * A bin as a file describes it.
  *
  * @typedef {object} FileBin
+ * @property {string} importKey Identifies the bin within its file.
  * @property {string|null} locationName
  * @property {string|null} shelfName
  * @property {string|null} binCode
@@ -47,5 +48,8 @@ export function groupRowsByBin(rows) {
     for (const field of DETAIL_FIELDS) fileBin[field] ??= row[field];
     if (name) fileBin.items.push({ name, brand, quantity });
   }
-  return fileBins;
+  return fileBins.map((fileBin) => ({
+    ...fileBin,
+    importKey: `${fileBin.binCode ?? ''}\n${getDetailsKey(fileBin)}`,
+  }));
 }

@@ -6,10 +6,10 @@ import { isCompatibleName } from './groupRowsByBin';
 import { foldText } from '../text/foldText';
 
 /**
- * A Bin with the names of its shelf and location. `importedCode` is the code that its file gave,
- * when the import had to assign another.
+ * A Bin with the names of its shelf and location. `importKey` is that of the last FileBin that
+ * added to it, so it is recognized whatever its code, shelf or alias have become.
  *
- * @typedef {Bin & {locationName: string, shelfName: string, importedCode: string|null}} SavedBin
+ * @typedef {Bin & {locationName: string, shelfName: string, importKey: string|null}} SavedBin
  */
 
 const getAliasKey = (labelAlias) => labelAlias && `alias ${foldText(labelAlias)}`;
@@ -17,7 +17,7 @@ const getAliasKey = (labelAlias) => labelAlias && `alias ${foldText(labelAlias)}
 function indexSavedBins(savedBins) {
   const binsByKey = new Map();
   for (const bin of savedBins) {
-    for (const key of [bin.code, bin.importedCode, getAliasKey(bin.labelAlias)].filter(Boolean)) {
+    for (const key of [bin.code, bin.importKey, getAliasKey(bin.labelAlias)].filter(Boolean)) {
       if (!binsByKey.has(key)) binsByKey.set(key, []);
       binsByKey.get(key).push(bin);
     }
@@ -42,6 +42,15 @@ function isEditedBin(fileBin, savedBin) {
   return countSharedItems(fileBin, savedBin) > fileBin.items.length / 2;
 }
 
+const getLabelKey = (fileBin) => fileBin.binCode ?? getAliasKey(fileBin.labelAlias);
+
+// The surest rule goes first, so that a vaguer one cannot take its bin.
+const MATCH_RULES = [
+  { getKey: (fileBin) => fileBin.importKey, isSameBin: () => true },
+  { getKey: getLabelKey, isSameBin: isUnchangedBin },
+  { getKey: getLabelKey, isSameBin: isEditedBin },
+];
+
 const countMissingNames = ({ locationName, shelfName }) => !locationName + !shelfName;
 
 /**
@@ -53,13 +62,12 @@ export function matchSavedBins(fileBins, savedBins) {
   const savedBinByFileBin = new Map();
   const matchedBins = new Set();
 
-  // The surest matches go first, so that a vaguer one cannot take their bin.
-  for (const isSameBin of [isUnchangedBin, isEditedBin]) {
+  for (const { getKey, isSameBin } of MATCH_RULES) {
     for (const fileBin of sortBy(fileBins, countMissingNames)) {
       if (savedBinByFileBin.has(fileBin)) continue;
-      const candidates = (
-        binsByKey.get(fileBin.binCode ?? getAliasKey(fileBin.labelAlias)) ?? []
-      ).filter((savedBin) => !matchedBins.has(savedBin) && isSameBin(fileBin, savedBin));
+      const candidates = (binsByKey.get(getKey(fileBin)) ?? []).filter(
+        (savedBin) => !matchedBins.has(savedBin) && isSameBin(fileBin, savedBin),
+      );
       if (candidates.length === 0) continue;
       const savedBin = maxBy(candidates, (candidate) => countSharedItems(fileBin, candidate));
       savedBinByFileBin.set(fileBin, savedBin);

@@ -29,7 +29,13 @@ import { collapseWhitespace } from '../text/collapseWhitespace';
  * @property {string|null} value The text concerned.
  */
 
-const cleanCell = (cell = '') => unescapeFormula(collapseWhitespace(cell.normalize('NFC')));
+// Control characters and the zero-width space, which pasted text carries unseen.
+const INVISIBLE_PATTERN = /[\u0000-\u0008\u000e-\u001f\u007f\u200b]/g;
+
+function cleanCell(cell) {
+  if (!cell) return '';
+  return unescapeFormula(collapseWhitespace(cell.replace(INVISIBLE_PATTERN, '').normalize('NFC')));
+}
 
 function requireDistinctColumns({ cells, indexByField }) {
   const headers = cells.map(normalizeHeader);
@@ -44,7 +50,7 @@ function requireDistinctColumns({ cells, indexByField }) {
 function listHeaderWarnings({ cells, indexByField, layout, rowNumber }) {
   const readIndexes = Object.values(indexByField);
   const unreadHeaders = cells
-    .map((cell) => cleanCell(cell))
+    .map(cleanCell)
     .filter((cell, index) => cell && !readIndexes.includes(index));
   if (!layout.reportsUnreadColumns || unreadHeaders.length === 0) return [];
   return [{ rowNumber, code: 'UNREAD_COLUMNS', value: unreadHeaders.join(', ') }];

@@ -18,12 +18,19 @@ function decodeText(bytes) {
   }
 }
 
+/** Papa Parse takes a quote after a space as text, which would split `B001, "Screws, brass"`. */
+function removeSpacesBeforeQuotes(text, delimiter) {
+  const quotedField = '"[^"]*(?:""[^"]*)*"';
+  const pattern = `(^|[${delimiter}]) *(${quotedField})(?= *(?:[${delimiter}]|$))`;
+  return text.replace(new RegExp(pattern, 'gm'), '$1$2');
+}
+
 /** The delimiter is the one that yields a header, so a title above the header cannot mislead. */
 function findHeader(text) {
   const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
     const options = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT };
-    const rows = Papa.parse(leadingText, options).data;
+    const rows = Papa.parse(removeSpacesBeforeQuotes(leadingText, delimiter), options).data;
     const rowIndex = rows.findIndex(matchHeader);
     if (rowIndex < 0) continue;
     const cells = rows[rowIndex];
@@ -52,7 +59,8 @@ function readRows(text, header) {
     rows.push({ rowNumber, cells });
   }
 
-  Papa.parse(text, { delimiter: header.delimiter, newline: '\n', step: addRow });
+  const { delimiter } = header;
+  Papa.parse(removeSpacesBeforeQuotes(text, delimiter), { delimiter, newline: '\n', step: addRow });
   return rows;
 }
 
