@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createDriveStore } from '../../app/sync/drive/createDriveStore';
-import {
-  createFakeAppState,
-  createFakeKeyValueStore,
-  createFakeLogger,
-  createFakeNetwork,
-} from '../fakes/basicFakes';
+import { createFakeKeyValueStore, createFakeLogger, createFakeNetwork } from '../fakes/basicFakes';
 import { createFakePhotoStore } from '../fakes/createFakePhotoStore';
 import { createFakeDrive } from '../fakes/drive/createFakeDrive';
 import { createFakeDriveAuthorizer } from '../fakes/drive/createFakeDriveAuthorizer';
@@ -31,7 +26,6 @@ export async function createDriveHarness(startTransport = startLoopbackTransport
     }
 
     const services = {
-      appState: createFakeAppState(),
       authorizer: createFakeDriveAuthorizer(drive, drive.getUser(userName)),
       createId: randomUUID,
       keyValueStore: createFakeKeyValueStore(),

@@ -34,12 +34,20 @@ export function createDriveSession({ account, accountState, onSignedOut, service
   const api = createDriveApi({ baseUrl, sendRequest });
   const inventoryFiles = createInventoryFiles({ api, createId });
   const photoPacks = createPhotoPacks({ api });
-  const ownFileSet = createOwnFileSet({ accountState, api, inventoryFiles, photoPacks });
+  const ownFileSet = createOwnFileSet({
+    account,
+    accountState,
+    api,
+    authorizer,
+    inventoryFiles,
+    photoPacks,
+  });
   const zones = createZoneDirectory({ accountState, api, logger, ownFileSet });
 
   return {
     listZones: zones.listZones,
     createOwnZone: zones.createOwnZone,
+    pickUngrantedOwnFiles: ownFileSet.pickUngrantedFiles,
     ...createRowSync({ accountState, inventoryFiles, zones }),
     ...createPhotoSync({ logger, photoPacks, photoStore, zones }),
     ...createDriveSharing({ account, api, zones }),

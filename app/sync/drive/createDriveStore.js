@@ -8,7 +8,6 @@ import { findInviteFileIds } from './inviteLinks';
 import { createError } from '../../utils/errors/createError';
 import { createEmitter } from '../../utils/events/createEmitter';
 
-export const POLL_INTERVAL_MS = 60000;
 /** Each write uploads the whole file, so a first sync should be one write. */
 const MAX_BATCH_SIZE = 20000;
 
@@ -34,11 +33,11 @@ async function requestAccount(services) {
 
 /**
  * Returns the CloudStore (see ../cloudStore.js) over Google Drive. `services` holds `fetch`, the
- * API's `baseUrl`, a DriveAuthorizer as `authorizer`, and the app's `appState`, `createId`,
- * `keyValueStore`, `logger`, `network` and `photoStore`.
+ * API's `baseUrl`, a DriveAuthorizer as `authorizer`, and the app's `createId`, `keyValueStore`,
+ * `logger`, `network` and `photoStore`.
  */
 export function createDriveStore(services) {
-  const { appState, authorizer, keyValueStore, network } = services;
+  const { authorizer, keyValueStore } = services;
   const changes = createEmitter();
   let session = null;
 
@@ -52,11 +51,12 @@ export function createDriveStore(services) {
     session?.close();
     session = null;
     await state.setAccount(account);
-    changes.emit();
   }
 
-  const connect = async () => setAccount(await requestAccount(services));
-  const disconnect = () => setAccount(null);
+  async function disconnect() {
+    await setAccount(null);
+    changes.emit();
+  }
 
   async function getSession() {
     const state = await loadState();
@@ -65,6 +65,15 @@ export function createDriveStore(services) {
     const accountState = state.selectAccountState(account.id);
     session ??= createDriveSession({ account, accountState, onSignedOut: disconnect, services });
     return session;
+  }
+
+  async function connect() {
+    await setAccount(await requestAccount(services));
+    try {
+      await (await getSession()).pickUngrantedOwnFiles();
+    } finally {
+      changes.emit();
+    }
   }
 
   async function joinZone(inviteUrl) {
@@ -80,23 +89,12 @@ export function createDriveStore(services) {
     changes.emit();
   }
 
-  /** Drive pushes changes only to a server, so a timer asks for a sync. */
-  function onChange(listener) {
-    const timer = setInterval(() => {
-      if (session && appState.isForeground() && network.isOnline()) listener();
-    }, POLL_INTERVAL_MS);
-    const unsubscribe = changes.subscribe(listener);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }
-
   return {
     provider: 'drive',
     maxBatchSize: MAX_BATCH_SIZE,
     photoDownloadMode: 'onDemand',
-    onChange,
+    // Drive pushes changes only to a server, so the engine's poll finds remote ones.
+    onChange: changes.subscribe,
     async getAccount() {
       const account = await getConnectedAccount();
       return { status: account ? 'available' : 'signedOut', accountId: account?.id ?? null };

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import { FILE_CHANGED } from './driveErrors';
+import { FILE_CHANGED, ignoreNotFound } from './driveErrors';
 import { createError } from '../../utils/errors/createError';
 
 // Version 2 of the API, because version 3 has no etags and ignores If-Match.
@@ -165,6 +165,8 @@ export function createDriveApi({ baseUrl, sendRequest }) {
     downloadBytes,
     getFile,
     uploadBytes,
+    /** Resolves to null when the file does not exist or the app has no access to it. */
+    findFile: (fileId) => ignoreNotFound(getFile(fileId)),
     getUser: async () =>
       (await requestJson('GET', '/about', { fields: 'user(permissionId,emailAddress)' })).user,
     /** With the drive.file scope, this lists only files that the app created or the user picked. */

@@ -4,6 +4,7 @@ import { createError } from '../../utils/errors/createError';
 export const FILE_NOT_FOUND = 'FILE_NOT_FOUND';
 export const FILE_CHANGED = 'FILE_CHANGED';
 export const FILE_EXISTS = 'FILE_EXISTS';
+export const FORBIDDEN = 'FORBIDDEN';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -11,7 +12,6 @@ const CODE_BY_REASON = new Map([
   ['appNotAuthorizedToFile', FILE_NOT_FOUND],
   ['dailyLimitExceeded', 'RATE_LIMITED'],
   ['domainPolicy', 'DRIVE_BLOCKED'],
-  ['forbidden', 'READ_ONLY'],
   ['insufficientFilePermissions', 'READ_ONLY'],
   ['invalidSharingRequest', 'INVITE_REJECTED'],
   ['quotaExceeded', 'STORAGE_FULL'],
@@ -23,6 +23,7 @@ const CODE_BY_REASON = new Map([
 
 const CODE_BY_STATUS = new Map([
   [401, 'SIGNED_OUT'],
+  [403, FORBIDDEN],
   [404, FILE_NOT_FOUND],
   [409, FILE_EXISTS],
   [412, FILE_CHANGED],
@@ -56,6 +57,8 @@ export async function ignoreErrorCodes(codes, promise) {
     throw error;
   }
 }
+
+export const ignoreNotFound = (promise) => ignoreErrorCodes([FILE_NOT_FOUND], promise);
 
 /** Runs `task` again at once whenever another device changed the file that it was using. */
 export async function retryOnFileChange(task) {

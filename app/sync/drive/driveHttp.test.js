@@ -27,6 +27,8 @@ describe('responses', () => {
     [403, 'dailyLimitExceeded', 'RATE_LIMITED'],
     [429, 'rateLimitExceeded', 'RATE_LIMITED'],
     [403, 'domainPolicy', 'DRIVE_BLOCKED'],
+    [403, 'insufficientFilePermissions', 'READ_ONLY'],
+    [403, 'forbidden', 'FORBIDDEN'],
     [500, 'backendError', 'CLOUD_UNAVAILABLE'],
   ])('maps status %d with reason %s to %s', async (status, reason, code) => {
     const response = buildErrorResponse(status, reason);

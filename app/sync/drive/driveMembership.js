@@ -2,18 +2,16 @@ import omit from 'lodash/omit';
 import union from 'lodash/union';
 import without from 'lodash/without';
 
-import { FILE_NOT_FOUND, ignoreErrorCodes } from './driveErrors';
+import { FILE_NOT_FOUND, FORBIDDEN, ignoreErrorCodes } from './driveErrors';
 import { isInventoryFile, listFileIds, listPackIds } from './fileSet';
 import { toSharedZone } from './zoneDirectory';
 import { createError } from '../../utils/errors/createError';
 
 /** A member's side of sharing. */
 export function createDriveMembership({ account, accountState, api, authorizer }) {
-  const findFile = (fileId) => ignoreErrorCodes([FILE_NOT_FOUND], api.getFile(fileId));
-
   /** `fileIds` starts with the inventory file, whose own list of packs is more recent. */
   async function listUngrantedFileIds(fileIds) {
-    const inventoryFile = await findFile(fileIds[0]);
+    const inventoryFile = await api.findFile(fileIds[0]);
     if (!inventoryFile) return fileIds;
     if (!isInventoryFile(inventoryFile)) {
       throw createError('INVITE_INVALID', `File ${inventoryFile.id} is not an inventory file`);
@@ -22,7 +20,7 @@ export function createDriveMembership({ account, accountState, api, authorizer }
     if (inventoryFile.isTrashed) throw createError('INVITE_TRASHED', 'The owner trashed the zone');
 
     const packIds = listPackIds(inventoryFile);
-    const packs = await Promise.all(packIds.map(findFile));
+    const packs = await Promise.all(packIds.map(api.findFile));
     return packIds.filter((_packId, packIndex) => !packs[packIndex]);
   }
 
@@ -31,11 +29,9 @@ export function createDriveMembership({ account, accountState, api, authorizer }
     const ungrantedIds = await listUngrantedFileIds(fileIds);
     if (ungrantedIds.length > 0) {
       await authorizer.pickFiles({ accountName: account.emailAddress, fileIds: ungrantedIds });
-      const { length: count } = await listUngrantedFileIds(fileIds);
-      if (count > 0) {
-        throw createError('FILES_NOT_PICKED', `${count} files are not granted`, {
-          params: { count },
-        });
+      const skippedIds = await listUngrantedFileIds(fileIds);
+      if (skippedIds.length > 0) {
+        throw createError('FILES_NOT_PICKED', `The app has no access to files ${skippedIds}`);
       }
     }
 
@@ -49,10 +45,10 @@ export function createDriveMembership({ account, accountState, api, authorizer }
 
   /** `leftZoneIds` hides the zone even if Drive does not let a member remove their permission. */
   async function leaveZone({ zoneId }) {
-    const inventoryFile = await findFile(zoneId);
+    const inventoryFile = await api.findFile(zoneId);
     for (const fileId of inventoryFile ? listFileIds(inventoryFile).reverse() : []) {
       const removal = api.removePermission(fileId, account.id);
-      await ignoreErrorCodes([FILE_NOT_FOUND, 'READ_ONLY'], removal);
+      await ignoreErrorCodes([FILE_NOT_FOUND, FORBIDDEN, 'READ_ONLY'], removal);
     }
     const { sharedZones, leftZoneIds } = accountState.get();
     await accountState.update({

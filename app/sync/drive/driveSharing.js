@@ -1,4 +1,4 @@
-import { FILE_NOT_FOUND, ignoreErrorCodes } from './driveErrors';
+import { FORBIDDEN, ignoreNotFound } from './driveErrors';
 import { listFileIds, listPackIds } from './fileSet';
 import { buildInviteUrl } from './inviteLinks';
 import { createError } from '../../utils/errors/createError';
@@ -33,7 +33,7 @@ export function createDriveSharing({ account, api, zones }) {
       // Adding a permission never lowers one that exists.
       if (permission.role !== role) await api.setPermissionRole(fileId, permission.id, role);
     } catch (cause) {
-      if (cause.status !== 400 && cause.code !== 'READ_ONLY') throw cause;
+      if (cause.status !== 400 && cause.code !== FORBIDDEN) throw cause;
       throw createError('INVITE_REJECTED', 'Drive refused to share with emailAddress', { cause });
     }
   }
@@ -53,10 +53,7 @@ export function createDriveSharing({ account, api, zones }) {
   async function listParticipants() {
     const fileId = await zones.findOwnFileId();
     if (!fileId) return [];
-    const permissions = await ignoreErrorCodes(
-      [FILE_NOT_FOUND],
-      listMemberPermissions(api, fileId),
-    );
+    const permissions = await ignoreNotFound(listMemberPermissions(api, fileId));
     return (permissions ?? []).map(toParticipant);
   }
 
@@ -64,7 +61,7 @@ export function createDriveSharing({ account, api, zones }) {
   async function changePermissions(changePermission) {
     const inventoryFile = await api.getFile(await zones.findOwnFileId());
     for (const fileId of [...listPackIds(inventoryFile), inventoryFile.id]) {
-      await ignoreErrorCodes([FILE_NOT_FOUND], changePermission(fileId));
+      await ignoreNotFound(changePermission(fileId));
     }
   }
 

@@ -8,6 +8,7 @@ const ENTITLEMENT_KEY = 'entitlement';
  *
  * @typedef {object} AccountState What this device knows of one Google account's files.
  * @property {string|null} ownFileId The inventory file of the own zone.
+ * @property {string[]} ownPackIds
  * @property {string[]|null} reservedFileIds The ids of a set that is being created.
  * @property {Object<string, object>} sharedZones CloudZones with their `fileIds`, by zone id.
  * @property {string[]} leftZoneIds
@@ -15,6 +16,7 @@ const ENTITLEMENT_KEY = 'entitlement';
  */
 const INITIAL_ACCOUNT_STATE = {
   ownFileId: null,
+  ownPackIds: [],
   reservedFileIds: null,
   sharedZones: {},
   leftZoneIds: [],

@@ -1,4 +1,4 @@
-import { FILE_EXISTS, FILE_NOT_FOUND, ignoreErrorCodes } from './driveErrors';
+import { FILE_EXISTS, FILE_NOT_FOUND, ignoreErrorCodes, ignoreNotFound } from './driveErrors';
 import { listMemberPermissions } from './driveSharing';
 import {
   buildInventoryProperties,
@@ -10,10 +10,15 @@ import {
   PACK_COUNT,
 } from './fileSet';
 
-const ignoreNotFound = (promise) => ignoreErrorCodes([FILE_NOT_FOUND], promise);
-
 /** Creates and maintains the files of the user's own zone. */
-export function createOwnFileSet({ accountState, api, inventoryFiles, photoPacks }) {
+export function createOwnFileSet({
+  account,
+  accountState,
+  api,
+  authorizer,
+  inventoryFiles,
+  photoPacks,
+}) {
   /** The ids are stored first, so that an interrupted attempt continues with the same files. */
   async function createFiles() {
     const reservedFileIds =
@@ -35,7 +40,11 @@ export function createOwnFileSet({ accountState, api, inventoryFiles, photoPacks
       if (error.code === FILE_NOT_FOUND) await accountState.update({ reservedFileIds: null });
       throw error;
     }
-    await accountState.update({ ownFileId: inventoryId, reservedFileIds: null });
+    await accountState.update({
+      ownFileId: inventoryId,
+      ownPackIds: packIds,
+      reservedFileIds: null,
+    });
   }
 
   /** Keeps the members, and the photos that no device has downloaded. */
@@ -44,8 +53,16 @@ export function createOwnFileSet({ accountState, api, inventoryFiles, photoPacks
     await api.untrashFile(inventoryFile.id);
   }
 
+  /** Withdrawing consent in the Google account also ends the app's access to the files it created. */
+  async function pickUngrantedFiles() {
+    const { ownFileId, ownPackIds } = accountState.get();
+    if (!ownFileId || (await api.findFile(ownFileId))) return;
+    const request = { accountName: account.emailAddress, fileIds: [ownFileId, ...ownPackIds] };
+    await ignoreErrorCodes(['CANCELLED'], authorizer.pickFiles(request));
+  }
+
   async function replacePack(inventoryFile, packIndex) {
-    const folder = await ignoreNotFound(api.getFile(inventoryFile.properties.folderId));
+    const folder = await api.findFile(inventoryFile.properties.folderId);
     const parentId = folder && !folder.isTrashed ? folder.id : undefined;
     const pack = await api.createFile({ title: getPackTitle(packIndex), parentId });
     await api.setProperty(inventoryFile.id, getPackKey(packIndex), pack.id);
@@ -58,7 +75,7 @@ export function createOwnFileSet({ accountState, api, inventoryFiles, photoPacks
   async function repairPacks(inventoryFile, listedFileIds) {
     for (const [packIndex, packId] of listPackIds(inventoryFile).entries()) {
       if (listedFileIds.has(packId)) continue;
-      const pack = await ignoreNotFound(api.getFile(packId));
+      const pack = await api.findFile(packId);
       if (!pack) await replacePack(inventoryFile, packIndex);
       else if (pack.isTrashed) await api.untrashFile(packId);
     }
@@ -75,5 +92,5 @@ export function createOwnFileSet({ accountState, api, inventoryFiles, photoPacks
     await ignoreNotFound(api.trashFile(duplicateFile.properties.folderId));
   }
 
-  return { createFiles, mergeDuplicate, repairPacks, restoreFiles };
+  return { createFiles, mergeDuplicate, pickUngrantedFiles, repairPacks, restoreFiles };
 }

@@ -1,4 +1,5 @@
 import { retryOnFileChange } from './driveErrors';
+import { listPackIds } from './fileSet';
 import {
   EMPTY_VERSION,
   getLatestVersion,
@@ -12,6 +13,7 @@ import { createError } from '../../utils/errors/createError';
  *
  * @typedef {object} DriveCursor
  * @property {string} sinceVersion Every row up to this version has been read.
+ * @property {string} [packIds] The zone's photo packs at the time of the read.
  * @property {string} [checksum] The file's checksum at `sinceVersion`.
  * @property {string} [untilVersion] Between pages: the file's version at the first page.
  * @property {number} [shardIndex] Between pages: the next shard.
@@ -25,12 +27,14 @@ function parseCursor(cursor) {
   }
 }
 
+const joinPackIds = (file) => listPackIds(file).join();
+
 function readPage(file, inventory, { sinceVersion, untilVersion, shardIndex = 0 }) {
   const latestVersion = getLatestVersion(inventory);
   const { rows, nextShardIndex } = readChangedRows(inventory, { sinceVersion, shardIndex });
   const buildPage = (cursor, hasMore) => ({
     records: rows,
-    cursor: JSON.stringify(cursor),
+    cursor: JSON.stringify({ ...cursor, packIds: joinPackIds(file) }),
     hasMore,
   });
 
@@ -66,6 +70,10 @@ export function createRowSync({ accountState, inventoryFiles, zones }) {
   async function readOnce({ zoneId, cursor }) {
     const position = parseCursor(cursor);
     const file = await zones.takeListedInventoryFile(zoneId);
+    // The engine then uploads this device's photos again, which refills a replaced pack.
+    if (cursor !== null && position.packIds !== joinPackIds(file)) {
+      throw createError('CURSOR_EXPIRED', `A photo pack of zone ${zoneId} was replaced`);
+    }
     const unreadVersion = getUnreadVersion(zoneId);
     if (position.checksum === file.checksum && !unreadVersion) {
       return { records: [], cursor, hasMore: false };

@@ -1,7 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { FILE_NOT_FOUND, ignoreErrorCodes } from './driveErrors';
-import { isInventoryFile, listFileIds } from './fileSet';
+import { isInventoryFile, listFileIds, listPackIds } from './fileSet';
 import { createError } from '../../utils/errors/createError';
 import { OWN_ZONE_ID } from '../../utils/records/recordTypes';
 
@@ -29,8 +28,6 @@ export function createZoneDirectory({ accountState, api, logger, ownFileSet }) {
   let listedFilesByZoneId = new Map();
   let ownZoneCreation = null;
 
-  const findFile = (fileId) => ignoreErrorCodes([FILE_NOT_FOUND], api.getFile(fileId));
-
   /**
    * Returns the user's inventory files, oldest first. Every device keeps the oldest, so two that
    * created a set at once agree. A listing can lag behind a creation, hence the direct request.
@@ -39,7 +36,7 @@ export function createZoneDirectory({ accountState, api, logger, ownFileSet }) {
     const ownFiles = listedFiles.filter((file) => file.isOwned && isInventoryFile(file));
     const { ownFileId } = accountState.get();
     if (ownFileId && !ownFiles.some(({ id }) => id === ownFileId)) {
-      const knownFile = await findFile(ownFileId);
+      const knownFile = await api.findFile(ownFileId);
       if (knownFile && !knownFile.isTrashed) ownFiles.push(knownFile);
     }
     return sortBy(ownFiles, ['createdDate', 'id']);
@@ -48,7 +45,7 @@ export function createZoneDirectory({ accountState, api, logger, ownFileSet }) {
   async function refreshOwnZone(listedFiles) {
     const [ownFile, ...duplicateFiles] = await findOwnFiles(listedFiles);
     if (!ownFile) return null;
-    await accountState.update({ ownFileId: ownFile.id });
+    await accountState.update({ ownFileId: ownFile.id, ownPackIds: listPackIds(ownFile) });
     try {
       await ownFileSet.repairPacks(ownFile, new Set(listedFiles.map(({ id }) => id)));
       for (const file of duplicateFiles) await ownFileSet.mergeDuplicate(file, ownFile);
@@ -85,7 +82,7 @@ export function createZoneDirectory({ accountState, api, logger, ownFileSet }) {
   async function findOrCreateOwnFiles() {
     if (await refreshOwnZone(await api.listFiles())) return;
     const { ownFileId } = accountState.get();
-    const trashedFile = ownFileId && (await findFile(ownFileId));
+    const trashedFile = ownFileId && (await api.findFile(ownFileId));
     if (trashedFile) await ownFileSet.restoreFiles(trashedFile);
     else await ownFileSet.createFiles();
     // Another device may have created a set meanwhile.
@@ -114,7 +111,7 @@ export function createZoneDirectory({ accountState, api, logger, ownFileSet }) {
     }
     const fileId = zoneId === OWN_ZONE_ID ? accountState.get().ownFileId : zoneId;
     if (!fileId) throw createError('ZONE_MISSING', 'No inventory file of the own zone is known');
-    const file = await findFile(fileId);
+    const file = await api.findFile(fileId);
     if (!file || file.isTrashed) throw createUnreachableZoneError(zoneId);
     return file;
   }
