@@ -14,11 +14,6 @@ const locations = {
   Attic: { Window: [] },
 };
 
-// Jest's ScrollView has no native tag for the drag list's auto-scroll to observe.
-jest.mock('react-native-reanimated/lib/module/hook/useScrollOffset', () => ({
-  useScrollOffset: (_scrollViewRef, offset) => offset,
-}));
-
 async function renderShelves(options) {
   const { services } = await renderApp(options);
   await openTab('Shelves');

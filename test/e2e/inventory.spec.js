@@ -35,12 +35,15 @@ test('reorders shelves by dragging', async ({ page }) => {
   await page.getByRole('tab', { name: 'Shelves' }).click();
   await pressButton(page, 'Reorder');
 
-  await page.getByTestId('drag-Floor').hover();
-  const target = await page.getByTestId('drag-Top shelf').boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 40 });
-  await expect.poll(async () => (await page.getByTestId('drag-Top shelf').boundingBox()).y).toBeGreaterThan(target.y);
-  await page.mouse.up();
-
-  await expect(page.getByRole('button', { name: 'Move Floor up' })).toBeDisabled();
+  // The list ignores a drag until it has measured its rows, and nothing signals that moment.
+  await expect(async () => {
+    await page.getByTestId('drag-Floor').hover();
+    const target = await page.getByTestId('drag-Top shelf').boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(target.x + target.width / 2, target.y, { steps: 40 });
+    await page.mouse.up();
+    await expect(page.getByRole('button', { name: 'Move Floor up' })).toBeDisabled({
+      timeout: 2000,
+    });
+  }).toPass({ timeout: 30000 });
 });

@@ -33,3 +33,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
   };
 });
+
+// Jest's ScrollView has no native tag for the drag list's auto-scroll to observe.
+jest.mock('react-native-reanimated/src/hook/useScrollOffset', () => ({
+  useScrollOffset: (_scrollViewRef, offset) => offset,
+}));
