@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes } from '../../theme';
+
+export default StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  field: {
+    flex: 1,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.overlayOutline,
+    borderRadius: radii.button,
+    backgroundColor: colors.overlay,
+  },
+  search: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 16 },
+  placeholder: { flex: 1, opacity: 0.75 },
+  microphone: { width: sizes.button, alignItems: 'center', justifyContent: 'center' },
+});
