@@ -1,10 +1,5 @@
+import { flattenStrings } from '../../test/support/englishStrings';
 import { translations } from './translations';
-
-function flattenStrings(tree, prefix = '') {
-  return Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenStrings(value, `${prefix}${key}.`),
-  );
-}
 
 function listPlaceholders(tree) {
   const entries = flattenStrings(tree).map(([key, text]) => [key, text.match(/%\{\w+\}/g)?.sort()]);

@@ -1,7 +1,9 @@
 const path = require('node:path');
 
 const { createTranslator } = require('../../app/locales/createTranslator');
-const { openPreview, setPreviewOption, test } = require('../e2e/previewTest');
+const { sizes } = require('../../app/theme');
+const { expect, openPreview, setPreviewOption, test } = require('../e2e/previewTest');
+const { auditControls } = require('./auditControls');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LANGUAGE_TAGS = { en: 'en-US', es: 'es-ES' };
@@ -45,6 +47,7 @@ function defineScene(title, settings, runScene) {
       async capture(name) {
         await page.waitForTimeout(ANIMATION_SETTLE_MS);
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+        expect.soft(await page.evaluate(auditControls, sizes.touchTarget), name).toEqual([]);
       },
     });
   });
