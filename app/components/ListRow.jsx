@@ -22,21 +22,23 @@ export default function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} isDanger={isDanger} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="row" color={isDanger ? 'danger' : 'text'}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="row" color={isDanger ? 'danger' : 'text'}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {Boolean(value) && (
           <AppText variant="secondary" color="secondaryText">
-            {subtitle}
+            {value}
           </AppText>
         )}
       </View>
-      {Boolean(value) && (
-        <AppText variant="secondary" color="secondaryText" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>

@@ -12,6 +12,15 @@ export default StyleSheet.create({
     paddingVertical: 10,
   },
   pressed: { backgroundColor: colors.raised },
-  texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '42%', textAlign: 'right' },
+  // The value drops below the title when both do not fit on one line.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 12,
+    rowGap: 2,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -110,6 +110,7 @@ defineScene(
 
 defineScene('inventory viewer', { scenario: 'sample', role: 'viewer' }, async (scene) => {
   await scene.openTab('Shelves');
+  await scene.page.getByText('Top shelf').last().waitFor();
   await scene.capture('viewer-shelves');
   await scene.pressNamed(/^Top shelf/);
   await scene.pressNamed(/^B003/);
