@@ -1,6 +1,15 @@
+import memoize from 'lodash/memoize';
+
 import { foldText } from '../../utils/text/foldText';
 import { getShelfKey, listNamedShelves, planImport } from '../planImport';
-import { aliasSchema, containerNameSchema, itemContentSchema, parseInput } from '../schemas';
+import {
+  aliasSchema,
+  containerNameSchema,
+  brandSchema,
+  itemNameSchema,
+  parseInput,
+  quantitySchema,
+} from '../schemas';
 import { requireBinCapacity } from './guards';
 import { getNextSortIndex } from './shelfCommands';
 
@@ -43,12 +52,23 @@ function createShelves(transaction, zoneId, newShelves) {
   return shelfIdByKey;
 }
 
+/** yup costs more than all else in an import, so each distinct brand and quantity is checked once. */
+function createContentParser() {
+  const parseBrand = memoize((brand) => parseInput(brandSchema, brand));
+  const parseQuantity = memoize((quantity) => parseInput(quantitySchema, quantity));
+  return ({ name, brand, quantity }) => ({
+    name: parseInput(itemNameSchema, name),
+    brand: parseBrand(brand),
+    quantity: parseQuantity(quantity),
+  });
+}
+
 /** `createdAt` orders a bin's items, so the new ones follow the saved ones in the file's order. */
-function appendItems(transaction, { id: binId, zoneId, items = [] }, newItems) {
+function appendItems(transaction, { id: binId, zoneId, items = [] }, contents) {
   let createdAt = Math.max(transaction.now, items.at(-1)?.createdAt ?? 0);
-  for (const item of newItems) {
+  for (const content of contents) {
     createdAt += 1;
-    const content = parseInput(itemContentSchema, item);
+
     const fields = { binId, content, source: 'typed', createdAt };
     transaction.createRecord({ zoneId, type: 'item', fields });
   }
@@ -60,6 +80,7 @@ export function importRows(transaction, input) {
   const plan = planImport(transaction, input);
   const shelfIdByKey = createShelves(transaction, zoneId, plan.newShelves);
   requireBinCapacity(transaction, zoneId, plan.newBins.length);
+  const parseContent = createContentParser();
 
   for (const newBin of plan.newBins) {
     const fields = {
@@ -70,12 +91,12 @@ export function importRows(transaction, input) {
       createdBy: transaction.reader.getMetadata('accountId'),
     };
     const bin = transaction.createRecord({ zoneId, type: 'bin', fields });
-    appendItems(transaction, bin, newBin.items);
+    appendItems(transaction, bin, newBin.items.map(parseContent));
   }
   for (const { bin, importKey, newItems } of plan.matchedBins) {
     if (newItems.length === 0) continue;
     transaction.updateRecord(transaction.reader.getRecord(zoneId, bin.id), { importKey });
-    appendItems(transaction, bin, newItems);
+    appendItems(transaction, bin, newItems.map(parseContent));
   }
   return plan;
 }

@@ -1,5 +1,5 @@
 import { getPhotoEntryName, MANIFEST_NAME, parseManifest } from './backupManifest';
-import { listZipEntries, readZipEntry } from './zipReader';
+import { listZipEntries, readVerifiedZipEntry, readZipEntry } from './zipReader';
 import { createError } from '../errors/createError';
 
 /** @typedef {BackupManifest & {readPhoto: (fileRef: string) => Promise<Uint8Array>}} Backup */
@@ -22,19 +22,19 @@ function findManifestEntry(entries) {
 export async function openBackup(file, reportProgress) {
   const entries = await listZipEntries(file);
   const manifestEntry = findManifestEntry(entries);
-  const manifest = parseManifest(await readZipEntry(file, manifestEntry));
+  const manifest = parseManifest(await readVerifiedZipEntry(file, manifestEntry));
   const rootDirectory = manifestEntry.name.slice(0, -MANIFEST_NAME.length);
   const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
 
-  async function readPhoto(fileRef) {
+  function getPhotoEntry(fileRef) {
     const entry = entriesByName.get(rootDirectory + getPhotoEntryName(fileRef));
     if (!entry) throw createError('BACKUP_INCOMPLETE', `The archive has no entry for ${fileRef}`);
-    return readZipEntry(file, entry);
+    return entry;
   }
 
   for (const [index, fileRef] of manifest.fileRefs.entries()) {
     await reportProgress(index / manifest.fileRefs.length);
-    await readPhoto(fileRef);
+    await readVerifiedZipEntry(file, getPhotoEntry(fileRef));
   }
-  return { ...manifest, readPhoto };
+  return { ...manifest, readPhoto: (fileRef) => readZipEntry(file, getPhotoEntry(fileRef)) };
 }

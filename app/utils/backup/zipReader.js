@@ -99,7 +99,7 @@ function inflateEntry(entry, storedBytes) {
   }
 }
 
-/** Resolves to the contents of an entry, or rejects with BACKUP_DAMAGED when its CRC differs. */
+/** Resolves to the contents of an entry, without checking them. */
 export async function readZipEntry(file, entry) {
   const isZip64 = [entry.byteCount, entry.headerOffset].includes(ZIP64_MARKER);
   if (isZip64 || entry.isEncrypted || ![STORED_METHOD, DEFLATE_METHOD].includes(entry.method)) {
@@ -115,7 +115,12 @@ export async function readZipEntry(file, entry) {
     entry.headerOffset + headerLength,
     entry.storedByteCount,
   );
-  const bytes = entry.method === STORED_METHOD ? storedBytes : inflateEntry(entry, storedBytes);
+  return entry.method === STORED_METHOD ? storedBytes : inflateEntry(entry, storedBytes);
+}
+
+/** Like readZipEntry, and rejects with BACKUP_DAMAGED when the CRC of the contents differs. */
+export async function readVerifiedZipEntry(file, entry) {
+  const bytes = await readZipEntry(file, entry);
   if (computeCrc(bytes) !== entry.crc) throw createDamageError(`CRC mismatch in ${entry.name}`);
   return bytes;
 }
