@@ -56,7 +56,7 @@ defineScene(
     await page.getByRole('button', { name: getUnlockLabel(t) }).waitFor();
     await capture('purchase-sheet-limit');
     await pressNamed(getUnlockLabel(t));
-    await page.getByText(t('purchase.unlockedToast')).waitFor();
+    await page.getByRole('dialog', { name: t('newBin.title') }).waitFor();
     await capture('purchase-completed');
   },
 );

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { describeUsage } from './describeUsage';
 import PurchaseBenefits from './PurchaseBenefits';
@@ -8,7 +8,6 @@ import styles from './PurchaseSheet.styles';
 import UsageMeter from './UsageMeter';
 import { useEntitlement } from '../../context/EntitlementContext';
 import { useSnapshot } from '../../context/InventoryContext';
-import { useToast } from '../../context/ToastContext';
 import { useTranslation } from '../../context/TranslationContext';
 import { useHaptics } from '../../hooks/useHaptics';
 import { usePurchase } from '../../hooks/usePurchase';
@@ -41,7 +40,6 @@ function UnlockButton({ purchase }) {
 /** Resolves to true once the app is unlocked: by a purchase, a restore or a later approval. */
 export default function PurchaseSheet({ onClose }) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const playHaptic = useHaptics();
   const { unlocked, isAwaitingApproval } = useEntitlement();
   const binCount = selectOwnBinCount(useSnapshot());
@@ -49,7 +47,7 @@ export default function PurchaseSheet({ onClose }) {
 
   const handleUnlock = useEffectEvent(() => {
     playHaptic('success');
-    showToast({ message: t('purchase.unlockedToast') });
+    AccessibilityInfo.announceForAccessibility(t('purchase.unlocked'));
     onClose(true);
   });
   useEffect(() => {

@@ -18,8 +18,8 @@ async function openSettings({ binCount = 3, ...billingOptions } = {}) {
 describe('PurchaseCard', () => {
   test.each([
     [{ binCount: 3 }, '3 of 5 bins'],
-    [{ binCount: 7 }, 'You keep them all. Unlock to add more.'],
-    [{ source: 'purchase' }, 'Unlocked by your purchase. Thank you!'],
+    [{ binCount: 7 }, 'Unlock to add more bins'],
+    [{ source: 'purchase' }, 'Unlocked by your purchase'],
     [{ source: 'family' }, 'Unlocked by your family'],
   ])('with %j reads "%s"', async (options, text) => {
     await openSettings(options);
