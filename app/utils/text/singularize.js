@@ -8,6 +8,10 @@ pluralize.addSingularRule(/(bean|boot|brown|cook|hood|kooz|ones|smooth|scrunch)i
 pluralize.addSingularRule(/^(canvas|christmas|iris|lens|thermos|trellis|xmas)(?:es)?$/, '$1');
 pluralize.addSingularRule(/^(fuse|menu|tutu)s$/, '$1');
 
+export function pluralizeEnglish(word) {
+  return pluralize.plural(word);
+}
+
 /**
  * Returns the singular of a folded English word. Going through the plural gives both numbers the
  * same value even for a noun whose singular pluralize does not know.

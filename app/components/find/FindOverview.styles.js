@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../../theme';
+
+export default StyleSheet.create({
+  selected: { backgroundColor: colors.accentTint },
+});
