@@ -15,11 +15,13 @@ const LEADING_PHRASES = [
   'the|my|our|a|an|any|some|el|la|los|las|mis?|nuestr[oa]s?|una?|unos|unas',
 ].map((phrases) => new RegExp(`^(?:${phrases}) `, 'i'));
 
+/** Removed only from a question: by itself, "Plug in" is a name. */
 const TRAILING_PHRASES = /(?: (?:is|are|in|at|kept|stored|please|por favor))+$/i;
 
 /** Returns the item that a spoken question asks for: "snow boots" for "Where are my snow boots?". */
 export function extractItemQuery(transcript) {
-  let query = collapseWhitespace(transcript.trim().replace(SENTENCE_PUNCTUATION, ' '));
+  const sentence = collapseWhitespace(transcript.trim().replace(SENTENCE_PUNCTUATION, ' '));
+  let query = sentence;
   for (const phrase of LEADING_PHRASES) query = query.replace(phrase, '');
-  return query.replace(TRAILING_PHRASES, '');
+  return query === sentence ? query : query.replace(TRAILING_PHRASES, '');
 }
