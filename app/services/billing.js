@@ -59,7 +59,7 @@ async function callStore(request, fallbackCode) {
 }
 
 /** @returns {Billing} */
-export function createBilling({ logger = console } = {}) {
+export function createBilling({ logger }) {
   /** Play refunds a purchase that stays unacknowledged for 3 days, so every query retries this. */
   function acknowledgePurchase(purchase) {
     if (purchase.isAcknowledgedAndroid) return;
