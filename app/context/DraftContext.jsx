@@ -4,6 +4,8 @@ import { useInventoryStore, useSnapshot } from './InventoryContext';
 import { useServices } from './ServicesContext';
 import { createDraftStore } from '../store/drafts/createDraftStore';
 
+const EMPTY_DRAFT = { photos: [], edits: [] };
+
 const DraftContext = createContext(null);
 
 export function DraftProvider({ children }) {
@@ -23,8 +25,11 @@ export function useDraftStore() {
   return useContext(DraftContext);
 }
 
-/** Returns the bin's Draft, or null when it has none. */
+/** Returns the bin's `{ photos, edits }`, both empty when it has no Draft. */
 export function useDraft(binId) {
   const draftStore = useDraftStore();
-  return useSyncExternalStore(draftStore.subscribe, () => draftStore.getDraft(binId));
+  return useSyncExternalStore(
+    draftStore.subscribe,
+    () => draftStore.getDraft(binId) ?? EMPTY_DRAFT,
+  );
 }

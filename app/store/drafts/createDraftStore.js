@@ -3,6 +3,7 @@ import once from 'lodash/once';
 import { createRecognitionQueue } from './createRecognitionQueue';
 import { readDrafts, writeDraft } from './draftStorage';
 import { listRecordFileRefs } from './listRecordFileRefs';
+import { removePhotoFile } from './removePhotoFile';
 import { createError } from '../../utils/errors/createError';
 import { createEmitter } from '../../utils/events/createEmitter';
 import { MAX_PHOTOS_PER_CAPTURE } from '../../utils/records/limits';
@@ -50,14 +51,12 @@ export function createDraftStore({ reader, keyValueStore, photoStore, recognizer
     if (hasPhoto(binId, fileRef)) updatePhoto(binId, fileRef, result);
   }
 
-  /** A file that cannot be removed now is an orphan, which usePhotoCleanup removes later. */
-  async function removeUnsavedFiles(fileRefs) {
+  function removeUnsavedFiles(fileRefs) {
     const savedFileRefs = listRecordFileRefs(reader);
-    for (const fileRef of fileRefs.filter((candidate) => !savedFileRefs.has(candidate))) {
-      await photoStore
-        .removePhoto(fileRef)
-        .catch((error) => logger.warn(`Removing photo ${fileRef} failed`, error));
-    }
+    const unsavedFileRefs = fileRefs.filter((fileRef) => !savedFileRefs.has(fileRef));
+    return Promise.all(
+      unsavedFileRefs.map((fileRef) => removePhotoFile({ photoStore, logger }, fileRef)),
+    );
   }
 
   /** Removes the draft, and those of its files that no record refers to. */
@@ -129,7 +128,9 @@ export function createDraftStore({ reader, keyValueStore, photoStore, recognizer
       }
     },
 
-    setEdits: (binId, edits) => updateDraft(binId, { edits }),
+    updateEdits(binId, getEdits) {
+      updateDraft(binId, { edits: getEdits(getDraft(binId)?.edits ?? []) });
+    },
     removeDraft,
   };
 }

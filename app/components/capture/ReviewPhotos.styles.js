@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes } from '../../theme';
+
+export default StyleSheet.create({
+  strip: { marginHorizontal: -sizes.screenMargin },
+  content: { gap: 8, paddingHorizontal: sizes.screenMargin },
+  photo: { width: 113, height: 86 },
+  addTile: {
+    minWidth: 96,
+    height: 86,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    borderRadius: radii.tile,
+  },
+  addLabel: { textAlign: 'center' },
+});
