@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetList } from '../context/SheetContext';
 import { useTranslation } from '../context/TranslationContext';
 import { MOTION_DURATION_MS } from '../theme';
 import AppText from './AppText';
@@ -18,12 +20,15 @@ const LONG_DURATION_MS = 8000;
 const BOTTOM_OFFSET = 84;
 const TOP_OFFSET = 8;
 
-/** An error shows at the top, where the keyboard cannot cover it; anything else near the thumb. */
+/** Shows near the thumb, or at the top for an error and while a sheet or the keyboard is up. */
 export default function Toast({ message, action, isError = false, onDismiss }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const durationMs = isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  const position = isError
+  const hasOpenSheet = useSheetList().some((sheet) => !sheet.isClosing);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isAtTop = isError || hasOpenSheet || isKeyboardVisible;
+  const position = isAtTop
     ? { top: insets.top + TOP_OFFSET }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
 
@@ -39,7 +44,7 @@ export default function Toast({ message, action, isError = false, onDismiss }) {
   }
 
   return (
-    <OverlayPane isTyping={isError}>
+    <OverlayPane isTyping={isAtTop}>
       <View style={[styles.anchor, position]}>
         <Animated.View
           entering={FadeIn.duration(MOTION_DURATION_MS)}
