@@ -3,6 +3,7 @@ import upperFirst from 'lodash/upperFirst';
 import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 
 import { useCommand } from './useCommand';
+import { useSyncBlockedToast } from './useSyncBlockedToast';
 import ConfirmSheet from '../components/sheets/ConfirmSheet';
 import MessageSheet from '../components/sheets/MessageSheet';
 import UnsavedChangesSheet from '../components/sync/UnsavedChangesSheet';
@@ -88,6 +89,7 @@ function useNoticeSheets() {
 
 /** Shows the stored SyncNotices one at a time. One that is not dismissed returns at next launch. */
 export function useSyncNotices() {
+  useSyncBlockedToast();
   const store = useInventoryStore();
   const runCommand = useCommand();
   const showNotice = useNoticeSheets();

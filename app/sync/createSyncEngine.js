@@ -16,7 +16,12 @@ const USER_ACTION_CODES = [
   'ZONE_DELETED_BY_USER',
   'ACCESS_UNCONFIRMED',
 ];
-const ACCOUNT_ERROR_CODES = ['SIGNED_OUT', 'ACCOUNT_CHANGED'];
+
+/** These are over once there is an account and a network. Any other shows until a sync succeeds. */
+const CONNECTION_ERROR_CODES = ['SIGNED_OUT', 'ACCOUNT_CHANGED', 'OFFLINE'];
+
+const clearConnectionError = (error) =>
+  CONNECTION_ERROR_CODES.includes(error?.code) ? null : error;
 
 /**
  * Keeps the inventory `store` and the `cloudStore` equal; docs/sync.md describes how. Until `start`
@@ -58,9 +63,12 @@ export function createSyncEngine(services) {
   async function syncRecords() {
     const boundCloudStore = await openCloudStore();
     if (!network.isOnline()) throw createError('OFFLINE', 'The device has no network');
-    const { recordError } = statusStore.getActivity();
-    const isResolved = [...ACCOUNT_ERROR_CODES, 'OFFLINE'].includes(recordError?.code);
-    statusStore.update({ hasAccount: true, ...(isResolved && { recordError: null }) });
+    const { recordError, photoError } = statusStore.getActivity();
+    statusStore.update({
+      hasAccount: true,
+      recordError: clearConnectionError(recordError),
+      photoError: clearConnectionError(photoError),
+    });
 
     const onProgress = (progress) => statusStore.update({ progress, recordError: null });
     const context = { store, cloudStore: boundCloudStore, logger, uploadedIds, onProgress };

@@ -19,7 +19,9 @@ async function addItemsOffline({ page, t, press, pressNamed, openTab, setOption 
     await press('editor.add');
   }
   await press('common.save');
-  await page.getByText(t('editor.saved'), { exact: true }).waitFor();
+  const toast = page.getByText(t('editor.saved'), { exact: true });
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
 }
 
 defineScene('sync states', SAMPLE, async (scene) => {
@@ -54,12 +56,17 @@ defineScene('sync first upload', { scenario: 'large', cloud: 'slow' }, async (sc
   await scene.capture('sync-progress');
 });
 
-defineScene('sync summary', { ...SAMPLE, network: 'offline' }, async ({ openTab, capture }) => {
-  await openTab('Shelves');
-  await capture('sync-summary-offline');
-  await openTab('Settings');
-  await capture('sync-settings-offline');
-});
+defineScene(
+  'sync summary',
+  { ...SAMPLE, network: 'offline' },
+  async ({ page, t, openTab, capture }) => {
+    await openTab('Shelves');
+    await page.getByText(t('sync.states.offline.label')).waitFor();
+    await capture('sync-summary-offline');
+    await openTab('Settings');
+    await capture('sync-settings-offline');
+  },
+);
 
 defineScene('sync on Drive', { ...EDITOR, provider: 'drive' }, async (scene) => {
   await openSettingsRow(scene, 'sync.title');
@@ -104,11 +111,13 @@ defineScene('sync sharing unreachable', { ...SAMPLE, network: 'offline' }, async
 
 defineScene('sync member', { ...SAMPLE, role: 'viewer' }, async (scene) => {
   await scene.openTab('Settings');
+  await scene.page.getByText(scene.t('sync.states.upToDate.label')).first().waitFor();
   await scene.capture('sync-member');
   await scene.press('household.leave.label', { owner: 'Ana' });
   await scene.capture('sync-member-leave');
   await scene.press('common.cancel');
   await scene.setOption('remote', 'revokeAccess');
+  await scene.page.getByText(scene.t('syncNotices.accessEnded.message')).waitFor();
   await scene.capture('sync-notice-accessEnded');
 });
 
