@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useSnapshot } from '../context/InventoryContext';
 import { usePreferences } from '../context/PreferencesContext';
 import { useServices } from '../context/ServicesContext';
+import { selectCanEdit } from '../store/selectors';
 import { parseBinCode } from '../utils/bins/binCodes';
 import { getDefaultPaperSize } from '../utils/labels/papers';
 import { buildBinLink } from '../utils/links/binLinks';
@@ -15,16 +16,20 @@ function buildLabels(bins) {
 }
 
 /**
- * The choices on the Labels screen. `sheet` is the argument of buildLabelSheetHtml. Without
- * `initialBinIds`, every bin is selected until the user chooses.
+ * The choices on the Labels screen. `sheet` is the argument of buildLabelSheetHtml. `bins` are
+ * those that the user can edit, and without `initialBinIds` all of them start selected.
  */
 export function useLabelSheet(initialBinIds) {
   const { localization } = useServices();
-  const { bins } = useSnapshot();
+  const snapshot = useSnapshot();
   const { preferences, updatePreferences } = usePreferences();
   const [binIds, setBinIds] = useState(initialBinIds);
   const [startIndex, setStartIndex] = useState(0);
 
+  const bins = useMemo(
+    () => snapshot.bins.filter((bin) => selectCanEdit(snapshot, bin.zoneId)),
+    [snapshot],
+  );
   const selectedBins = useMemo(() => {
     if (!binIds) return bins;
     const selectedIds = new Set(binIds);
@@ -37,6 +42,7 @@ export function useLabelSheet(initialBinIds) {
 
   return {
     sheet: { labels, paperSize, startIndex, hasCutLines: preferences.hasCutLines },
+    bins,
     selectedBins,
     setBinIds,
     setStartIndex,

@@ -7,7 +7,6 @@ import MessageSheet from '../components/sheets/MessageSheet';
 import { useInventoryStore } from '../context/InventoryContext';
 import { useOpenSheet } from '../context/SheetContext';
 import { useTranslation } from '../context/TranslationContext';
-import { showBin } from '../navigation/actions';
 import { restoreRecords } from '../store/commands/deleteCommands';
 import { getBinLinkStatus } from '../store/getBinLinkStatus';
 import { parseBinLink } from '../utils/links/binLinks';
@@ -29,6 +28,9 @@ export function useOpenBinLink() {
       if (!link) return;
       const { binId } = link;
 
+      // Unlike showBin, this closes no screen, so an open editor keeps its unsaved text.
+      const openBin = () => navigation.navigate('Bin', { binId });
+
       async function offerRestore() {
         const isConfirmed = await openSheet(ConfirmSheet, {
           title: t('bin.removed'),
@@ -37,12 +39,12 @@ export function useOpenBinLink() {
         });
         if (!isConfirmed) return;
         const input = { ids: [binId], fallbackName: t('common.restoredName') };
-        if ((await runCommand(restoreRecords, input)).isSaved) showBin(navigation, binId);
+        if ((await runCommand(restoreRecords, input)).isSaved) openBin();
       }
 
       const status = getBinLinkStatus(store, binId);
       if (status === 'available') {
-        showBin(navigation, binId);
+        openBin();
       } else if (status === 'restorable') {
         await offerRestore();
       } else {

@@ -10,7 +10,6 @@ import LabelPreview from '../components/labels/LabelPreview';
 import SplitPanes from '../components/layout/SplitPanes';
 import NavigationHeader from '../components/NavigationHeader';
 import Screen from '../components/Screen';
-import { useSnapshot } from '../context/InventoryContext';
 import { useLayout } from '../context/LayoutContext';
 import { useTranslation } from '../context/TranslationContext';
 import { useLabelOutput } from '../hooks/useLabelOutput';
@@ -20,13 +19,12 @@ import { showTab } from '../navigation/actions';
 /** `route.params.binIds` is the initial selection; without it, every bin is selected. */
 export default function LabelsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const hasBins = useSnapshot().bins.length > 0;
   const { kind, hasHinge } = useLayout();
   const choices = useLabelSheet(route.params?.binIds);
   const output = useLabelOutput(choices.sheet);
 
   const header = <NavigationHeader title={t('labelSheet.title')} />;
-  if (!hasBins) {
+  if (choices.bins.length === 0) {
     const emptyScreen = (
       <Screen header={header}>
         <EmptyState

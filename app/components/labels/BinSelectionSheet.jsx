@@ -13,11 +13,12 @@ import styles from './BinSelectionSheet.styles';
 import ShelfSelectionRow from './ShelfSelectionRow';
 import Sheet from '../sheets/Sheet';
 
-/** Returns one row for each shelf that has bins, followed by a row for each of its bins. */
-function buildRows(locations) {
+/** Returns one row for each shelf that holds some of `bins`, followed by a row for each of its bins. */
+function buildRows(locations, bins) {
+  const shelfIds = new Set(bins.map((bin) => bin.shelfId));
   return locations.flatMap((location) =>
     location.shelves
-      .filter((shelf) => shelf.bins.length > 0)
+      .filter((shelf) => shelfIds.has(shelf.id))
       .flatMap((shelf) => [
         { type: 'shelf', id: shelf.id, shelf, location },
         ...sortBinsByLabel(shelf.bins).map((bin, index) => ({
@@ -30,12 +31,12 @@ function buildRows(locations) {
   );
 }
 
-/** Resolves to the ids of the bins to print. */
-export default function BinSelectionSheet({ initialBinIds, onClose }) {
+/** Resolves to the ids of those `bins` that the user chooses to print. */
+export default function BinSelectionSheet({ bins, initialBinIds, onClose }) {
   const { t } = useTranslation();
-  const { locations, bins } = useSnapshot();
+  const { locations } = useSnapshot();
   const [selectedIds, setSelectedIds] = useState(() => new Set(initialBinIds));
-  const rows = useMemo(() => buildRows(locations), [locations]);
+  const rows = useMemo(() => buildRows(locations, bins), [locations, bins]);
   const selectedBins = bins.filter((bin) => selectedIds.has(bin.id));
 
   function setBinsSelected(changedBins, isSelected) {

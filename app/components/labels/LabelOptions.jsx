@@ -15,6 +15,7 @@ import styles from './LabelOptions.styles';
 /** The controls for the choices of useLabelSheet. */
 export default function LabelOptions({
   sheet,
+  bins,
   selectedBins,
   setBinIds,
   setPaperSize,
@@ -31,7 +32,7 @@ export default function LabelOptions({
 
   async function chooseBins() {
     const initialBinIds = selectedBins.map((bin) => bin.id);
-    const binIds = await openSheet(BinSelectionSheet, { initialBinIds });
+    const binIds = await openSheet(BinSelectionSheet, { bins, initialBinIds });
     if (binIds) setBinIds(binIds);
   }
 

@@ -23,6 +23,10 @@ export default function ShelfSelectionRow({ shelf, location, selectedIds, onChan
             total: formatNumber(shelf.bins.length),
           })}
           role="checkbox"
+          aria-label={t('labelSheet.selection.wholeShelf', {
+            shelf: shelf.name,
+            location: location.name,
+          })}
           aria-checked={isSelected || (selectedCount > 0 && 'mixed')}
           trailing={
             <View style={styles.checkMark}>
