@@ -1,9 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import { DEVICES } from '../../dev/devices';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { openBinDetail, renderCapture, takePhotos } from '../../test/support/captureFlow';
+import { DEVICES } from '../../test/support/devices';
 import { flushTasks, pressControl, renderApp, setWindowSize } from '../../test/support/renderApp';
 import { createError } from '../utils/errors/createError';
 
