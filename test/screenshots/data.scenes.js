@@ -33,12 +33,17 @@ async function returnToTabs({ page, press }) {
   if (!(await page.getByRole('tablist').isVisible())) await press('common.back');
 }
 
+async function confirmDeletion({ page, press }) {
+  await press('common.delete');
+  await page.getByRole('dialog', { includeHidden: true }).last().waitFor({ state: 'detached' });
+}
+
 async function deleteShelf(scene, shelfName) {
   await scene.openTab('Shelves');
   await scene.pressNamed(shelfName);
   await scene.press('shelf.menu');
   await scene.press('shelf.delete');
-  await scene.press('common.delete');
+  await confirmDeletion(scene);
 }
 
 /** Deletes one item of a bin, and then the bin. */
@@ -50,8 +55,7 @@ async function deleteBin(scene, { shelfName, binName, itemName }) {
   await scene.press('common.delete');
   await scene.press('bin.menu');
   await scene.press('bin.delete');
-  await scene.press('common.delete');
-  await scene.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await confirmDeletion(scene);
   await returnToTabs(scene);
 }
 
@@ -68,6 +72,9 @@ defineScene('data first use', {}, async (scene) => {
   await scene.capture('data-import');
   await scene.press('csvImport.confirm');
   await scene.capture('data-import-done');
+  await scene.page
+    .getByText(scene.t('csvImport.itemsAdded', { count: 4 }))
+    .waitFor({ state: 'detached' });
   await pickFile(scene, 'csvImport.start', CLEAN_SHEET);
   await scene.capture('data-import-unchanged');
 });

@@ -15,12 +15,18 @@ import IconTile from '../IconTile';
 /** What is on this device, and the button that backs it up. */
 export default function BackupCard({ onBackUp }) {
   const { t } = useTranslation();
-  const { bins } = useSnapshot();
+  const { bins, locations } = useSnapshot();
   const fileRefs = useMemo(
     () => bins.flatMap((bin) => bin.photos.map((photo) => photo.fileRef)),
     [bins],
   );
   const size = usePhotoSize(fileRefs);
+
+  function getSubtitle() {
+    const zoneIds = new Set(locations.map((location) => location.zoneId));
+    if (zoneIds.size > 1) return t('backup.cardSubtitleWithZones');
+    return size ? t('backup.cardSubtitleWithSize', { size }) : t('backup.cardSubtitle');
+  }
 
   return (
     <Card style={styles.card}>
@@ -32,7 +38,7 @@ export default function BackupCard({ onBackUp }) {
               {t('backup.cardTitle')}
             </AppText>
             <AppText variant="secondary" color="secondaryText">
-              {size ? t('backup.cardSubtitleWithSize', { size }) : t('backup.cardSubtitle')}
+              {getSubtitle()}
             </AppText>
           </View>
         </View>

@@ -42,7 +42,9 @@ export default function RestoreSheet({ preview, onClose }) {
         <Card>
           <SwitchRow
             title={t('restore.revive')}
-            subtitle={describeCounts(preview.revivableCounts, t).join(' · ')}
+            subtitle={t('restore.deletedSince', {
+              counts: describeCounts(preview.revivableCounts, t).join(', '),
+            })}
             isOn={shouldRevive}
             onChange={setShouldRevive}
           />
