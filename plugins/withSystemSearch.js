@@ -1,3 +1,99 @@
-module.exports = function withSystemSearch(config) {
+const {
+  AndroidConfig,
+  IOSConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withXcodeProject,
+  XML,
+} = require('expo/config-plugins');
+const fs = require('node:fs/promises');
+const path = require('node:path');
+
+const STRINGS_BY_LANGUAGE = {
+  en: require('../app/locales/find/native/en.json'),
+  es: require('../app/locales/find/native/es.json'),
+};
+const SECTION_BY_STRINGS_FILE = { 'AppShortcuts.strings': 'siriPhrases', 'Assistant.strings': 'siriTexts' };
+const VALUES_DIRECTORY_BY_LANGUAGE = { en: 'values', es: 'values-b+es' };
+const SHORTCUTS_METADATA_NAME = 'android.app.shortcuts';
+
+/** The Find shortcut and the App Action. app/utils/search/findLinks.js parses their links. */
+function buildShortcutsXml(packageName) {
+  return `<?xml version="1.0" encoding="utf-8"?>
+<shortcuts xmlns:android="http://schemas.android.com/apk/res/android">
+  <shortcut
+    android:shortcutId="find"
+    android:icon="@mipmap/ic_launcher"
+    android:shortcutShortLabel="@string/find_shortcut_short"
+    android:shortcutLongLabel="@string/find_shortcut_long">
+    <intent
+      android:action="android.intent.action.VIEW"
+      android:data="lidless://find"
+      android:targetPackage="${packageName}"
+      android:targetClass="${packageName}.MainActivity" />
+  </shortcut>
+  <capability android:name="actions.intent.GET_THING">
+    <intent android:action="android.intent.action.VIEW">
+      <url-template android:value="lidless://find{?q}" />
+      <parameter android:name="thing.name" android:key="q" />
+    </intent>
+  </capability>
+</shortcuts>
+`;
+}
+
+async function writeAndroidResources(config) {
+  const resourceDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res');
+  await fs.mkdir(path.join(resourceDirectory, 'xml'), { recursive: true });
+  await fs.writeFile(path.join(resourceDirectory, 'xml/shortcuts.xml'), buildShortcutsXml(config.android.package));
+
+  for (const [language, { androidStrings }] of Object.entries(STRINGS_BY_LANGUAGE)) {
+    const string = Object.entries(androidStrings).map(([name, value]) =>
+      AndroidConfig.Resources.buildResourceItem({ name, value }),
+    );
+    await XML.writeXMLAsync({
+      path: path.join(resourceDirectory, VALUES_DIRECTORY_BY_LANGUAGE[language], 'shortcut_strings.xml'),
+      xml: { resources: { string } },
+    });
+  }
   return config;
+}
+
+function referenceShortcuts(config) {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(config.modResults);
+  const otherMetadata = (activity['meta-data'] ?? []).filter(({ $ }) => $['android:name'] !== SHORTCUTS_METADATA_NAME);
+  activity['meta-data'] = [
+    ...otherMetadata,
+    { $: { 'android:name': SHORTCUTS_METADATA_NAME, 'android:resource': '@xml/shortcuts' } },
+  ];
+  return config;
+}
+
+/** writeStringsFile quotes only the values, and these keys are sentences. */
+function quoteKeys(strings) {
+  return Object.fromEntries(Object.entries(strings).map(([key, value]) => [`"${key}"`, value]));
+}
+
+async function writeSiriStrings(config) {
+  const { platformProjectRoot, projectName } = config.modRequest;
+  for (const [fileName, section] of Object.entries(SECTION_BY_STRINGS_FILE)) {
+    const localeEntries = Object.entries(STRINGS_BY_LANGUAGE).map(([language, strings]) => [
+      language,
+      quoteKeys(strings[section]),
+    ]);
+    config.modResults = await IOSConfig.Locales.writeStringsFile({
+      localesMap: Object.fromEntries(localeEntries),
+      supportingDirectory: path.join(platformProjectRoot, projectName, 'Supporting'),
+      fileName,
+      projectName,
+      project: config.modResults,
+    });
+  }
+  return config;
+}
+
+/** Adds Siri's translations on iOS, and the Find shortcut and App Action on Android. */
+module.exports = function withSystemSearch(config) {
+  const configWithResources = withDangerousMod(config, ['android', writeAndroidResources]);
+  return withXcodeProject(withAndroidManifest(configWithResources, referenceShortcuts), writeSiriStrings);
 };
