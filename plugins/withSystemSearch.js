@@ -13,7 +13,10 @@ const STRINGS_BY_LANGUAGE = {
   en: require('../app/locales/find/native/en.json'),
   es: require('../app/locales/find/native/es.json'),
 };
-const SECTION_BY_STRINGS_FILE = { 'AppShortcuts.strings': 'siriPhrases', 'Assistant.strings': 'siriTexts' };
+const SECTION_BY_STRINGS_FILE = {
+  'AppShortcuts.strings': 'siriPhrases',
+  'Assistant.strings': 'siriTexts',
+};
 const VALUES_DIRECTORY_BY_LANGUAGE = { en: 'values', es: 'values-b+es' };
 const SHORTCUTS_METADATA_NAME = 'android.app.shortcuts';
 
@@ -45,14 +48,21 @@ function buildShortcutsXml(packageName) {
 async function writeAndroidResources(config) {
   const resourceDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res');
   await fs.mkdir(path.join(resourceDirectory, 'xml'), { recursive: true });
-  await fs.writeFile(path.join(resourceDirectory, 'xml/shortcuts.xml'), buildShortcutsXml(config.android.package));
+  await fs.writeFile(
+    path.join(resourceDirectory, 'xml/shortcuts.xml'),
+    buildShortcutsXml(config.android.package),
+  );
 
   for (const [language, { androidStrings }] of Object.entries(STRINGS_BY_LANGUAGE)) {
     const string = Object.entries(androidStrings).map(([name, value]) =>
       AndroidConfig.Resources.buildResourceItem({ name, value }),
     );
     await XML.writeXMLAsync({
-      path: path.join(resourceDirectory, VALUES_DIRECTORY_BY_LANGUAGE[language], 'shortcut_strings.xml'),
+      path: path.join(
+        resourceDirectory,
+        VALUES_DIRECTORY_BY_LANGUAGE[language],
+        'shortcut_strings.xml',
+      ),
       xml: { resources: { string } },
     });
   }
@@ -61,7 +71,9 @@ async function writeAndroidResources(config) {
 
 function referenceShortcuts(config) {
   const activity = AndroidConfig.Manifest.getMainActivityOrThrow(config.modResults);
-  const otherMetadata = (activity['meta-data'] ?? []).filter(({ $ }) => $['android:name'] !== SHORTCUTS_METADATA_NAME);
+  const otherMetadata = (activity['meta-data'] ?? []).filter(
+    ({ $ }) => $['android:name'] !== SHORTCUTS_METADATA_NAME,
+  );
   activity['meta-data'] = [
     ...otherMetadata,
     { $: { 'android:name': SHORTCUTS_METADATA_NAME, 'android:resource': '@xml/shortcuts' } },
@@ -95,5 +107,8 @@ async function writeSiriStrings(config) {
 /** Adds Siri's translations on iOS, and the Find shortcut and App Action on Android. */
 module.exports = function withSystemSearch(config) {
   const configWithResources = withDangerousMod(config, ['android', writeAndroidResources]);
-  return withXcodeProject(withAndroidManifest(configWithResources, referenceShortcuts), writeSiriStrings);
+  return withXcodeProject(
+    withAndroidManifest(configWithResources, referenceShortcuts),
+    writeSiriStrings,
+  );
 };

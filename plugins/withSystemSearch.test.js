@@ -9,16 +9,24 @@ const englishStrings = require('../app/locales/find/native/en.json');
 const spanishStrings = require('../app/locales/find/native/es.json');
 const { parseFindLink } = require('../app/utils/search/findLinks');
 
-const config = withSystemSearch({ name: 'Lidless', slug: 'lidless', android: { package: 'app.lidless' } });
+const config = withSystemSearch({
+  name: 'Lidless',
+  slug: 'lidless',
+  android: { package: 'app.lidless' },
+});
 const listMatches = (text, pattern) => Array.from(text.matchAll(pattern), ([, match]) => match);
 
 describe('on Android', () => {
   let projectDirectory;
-  const readResource = (name) => XML.readXMLAsync({ path: path.join(projectDirectory, 'app/src/main/res', name) });
+  const readResource = (name) =>
+    XML.readXMLAsync({ path: path.join(projectDirectory, 'app/src/main/res', name) });
 
   beforeAll(async () => {
     projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'lidless-'));
-    await config.mods.android.dangerous({ ...config, modRequest: { platformProjectRoot: projectDirectory } });
+    await config.mods.android.dangerous({
+      ...config,
+      modRequest: { platformProjectRoot: projectDirectory },
+    });
   });
   afterAll(() => fs.rmSync(projectDirectory, { recursive: true }));
 
@@ -64,7 +72,9 @@ describe.each([
 
   test('keeps the app name and the parameter in each phrase', () => {
     const listVariables = (phrase) => listMatches(phrase, /\$\{(\w+)\}/g).sort();
-    expect(Object.values(siriPhrases).map(listVariables)).toEqual(Object.keys(siriPhrases).map(listVariables));
+    expect(Object.values(siriPhrases).map(listVariables)).toEqual(
+      Object.keys(siriPhrases).map(listVariables),
+    );
   });
 
   test('has every text of the Swift source', () => {

@@ -6,7 +6,8 @@ import { flushTasks, renderApp } from '../../test/support/renderApp';
 
 const LOCATIONS = { Garage: { Floor: [{ items: ['Snow boots'] }] } };
 
-const launchApp = (overrides) => renderApp({ services: createFakeServices(overrides), locations: LOCATIONS });
+const launchApp = (overrides) =>
+  renderApp({ services: createFakeServices(overrides), locations: LOCATIONS });
 
 test('indexes the inventory after the launch', async () => {
   const { services } = await launchApp();

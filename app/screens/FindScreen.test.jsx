@@ -7,7 +7,10 @@ const DRILL = { name: 'Drill', checkedOutAt: 1000, checkoutNote: 'On loan to Sam
 const LOCATIONS = {
   Garage: {
     'Top shelf': [
-      { code: 'B014', items: [{ name: 'Light bulbs', brand: 'Philips', quantity: 6 }, 'Batteries', DRILL] },
+      {
+        code: 'B014',
+        items: [{ name: 'Light bulbs', brand: 'Philips', quantity: 6 }, 'Batteries', DRILL],
+      },
       { code: 'B002', labelAlias: 'XMAS', items: ['String lights'] },
       { code: 'B005', labelAlias: 'CAMPING', items: ['Tent'] },
     ],

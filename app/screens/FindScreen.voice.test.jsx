@@ -108,7 +108,10 @@ test('returns to the field on "Type instead"', async () => {
 });
 
 test('offers to download a missing language', async () => {
-  const { speech } = await startVoiceSearch({ installedLocales: [], downloadableLocales: ['en-US'] });
+  const { speech } = await startVoiceSearch({
+    installedLocales: [],
+    downloadableLocales: ['en-US'],
+  });
   await pressControl('Download English');
   expect(speech.downloadedLocales).toEqual(['en-US']);
 });

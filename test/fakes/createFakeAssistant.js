@@ -20,7 +20,9 @@ export function createFakeAssistant() {
         .map(({ text }) => text);
       if (words.length === 0 || texts.length === 0) return catalog.notFoundText;
       const spokenText = texts.slice(0, MAX_SPOKEN_ANSWER_COUNT).join(' ');
-      return texts.length > MAX_SPOKEN_ANSWER_COUNT ? `${spokenText} ${catalog.moreText}` : spokenText;
+      return texts.length > MAX_SPOKEN_ANSWER_COUNT
+        ? `${spokenText} ${catalog.moreText}`
+        : spokenText;
     },
   };
   return assistant;

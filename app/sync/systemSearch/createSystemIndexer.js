@@ -54,7 +54,9 @@ export function createSystemIndexer({ systemSearch, assistant, logger }) {
   async function removeEntries(binIds) {
     for (const binId of binIds) {
       state.fingerprintsById[binId] = null;
-      const isRemoved = await attemptTask(`removeBin(${binId})`, () => systemSearch.removeBin(binId));
+      const isRemoved = await attemptTask(`removeBin(${binId})`, () =>
+        systemSearch.removeBin(binId),
+      );
       if (isRemoved) delete state.fingerprintsById[binId];
     }
   }
@@ -62,7 +64,9 @@ export function createSystemIndexer({ systemSearch, assistant, logger }) {
   async function addEntries(bins, snapshot, translator) {
     for (const bin of bins) {
       const entry = buildSystemEntry(snapshot, bin, translator);
-      const isIndexed = await attemptTask(`indexBin(${bin.id})`, () => systemSearch.indexBin(entry));
+      const isIndexed = await attemptTask(`indexBin(${bin.id})`, () =>
+        systemSearch.indexBin(entry),
+      );
       if (isIndexed) state.fingerprintsById[bin.id] = getFingerprint(snapshot, bin, translator);
     }
   }
@@ -81,7 +85,9 @@ export function createSystemIndexer({ systemSearch, assistant, logger }) {
     await attemptTask('setRecentBins', () => systemSearch.setRecentBins(shortcutEntries));
 
     if (!state) await loadState();
-    const removedIds = Object.keys(state.fingerprintsById).filter((id) => !snapshot.binsById.has(id));
+    const removedIds = Object.keys(state.fingerprintsById).filter(
+      (id) => !snapshot.binsById.has(id),
+    );
     const changedBins = snapshot.bins.filter(
       (bin) => state.fingerprintsById[bin.id] !== getFingerprint(snapshot, bin, translator),
     );
@@ -102,7 +108,9 @@ export function createSystemIndexer({ systemSearch, assistant, logger }) {
     /** Never rejects. Updates run one at a time, and each applies the latest arguments. */
     updateIndex(snapshot, translator) {
       latestRequest = { snapshot, translator };
-      queue = queue.then(() => attemptTask('Updating the system index', () => applySnapshot(latestRequest)));
+      queue = queue.then(() =>
+        attemptTask('Updating the system index', () => applySnapshot(latestRequest)),
+      );
       return queue;
     },
   };

@@ -10,7 +10,9 @@ import { renameShelf } from '../../store/commands/shelfCommands';
 
 const LOCATIONS = {
   Garage: {
-    'Top shelf': [{ code: 'B014', items: ['Extension cord', { name: 'Hammer', brand: 'Stanley' }] }],
+    'Top shelf': [
+      { code: 'B014', items: ['Extension cord', { name: 'Hammer', brand: 'Stanley' }] },
+    ],
     Floor: [{ code: 'B002', labelAlias: 'XMAS', items: ['Wreath'] }],
   },
 };
@@ -18,7 +20,11 @@ const LOCATIONS = {
 /** A device whose inventory is already indexed, with no calls recorded yet. */
 async function openIndexedDevice({ zone } = {}) {
   const store = await openTestStore({ locations: LOCATIONS, zone });
-  const services = { systemSearch: createFakeSystemSearch(), assistant: createFakeAssistant(), logger: createFakeLogger() };
+  const services = {
+    systemSearch: createFakeSystemSearch(),
+    assistant: createFakeAssistant(),
+    logger: createFakeLogger(),
+  };
   let indexer = createSystemIndexer(services);
   const binId = getBinByCode(store.getSnapshot(), 'B014').id;
 
@@ -30,7 +36,10 @@ async function openIndexedDevice({ zone } = {}) {
     addItem: (name) => store.run(saveBinContents, { binId, items: [{ name }] }),
     deleteBin: () => store.run(deleteRecords, { ids: [binId] }),
     updateIndex: (language = 'en') =>
-      indexer.updateIndex(store.getSnapshot(), createTranslator({ language, languageTag: language })),
+      indexer.updateIndex(
+        store.getSnapshot(),
+        createTranslator({ language, languageTag: language }),
+      ),
     restartApp() {
       indexer = createSystemIndexer(services);
     },
@@ -81,7 +90,9 @@ test('follows a change of language', async () => {
 });
 
 test('leaves nothing of a share that was lost', async () => {
-  const device = await openIndexedDevice({ zone: { id: 'shared', role: 'viewer', ownerName: 'Ana' } });
+  const device = await openIndexedDevice({
+    zone: { id: 'shared', role: 'viewer', ownerName: 'Ana' },
+  });
   await device.store.run((transaction) => transaction.removeZone('shared'));
   await device.updateIndex();
   expect(device.systemSearch.entriesById.size).toBe(0);
@@ -94,7 +105,10 @@ test('puts the latest bin first among the launcher’s shortcuts', async () => {
   const binId = getBinByCode(device.store.getSnapshot(), 'B002').id;
   await device.store.run(saveBinContents, { binId, items: [{ name: 'Candles' }] });
   await device.updateIndex();
-  expect(device.systemSearch.recentEntries.map((entry) => entry.label)).toEqual(['Bin XMAS', 'Bin B014']);
+  expect(device.systemSearch.recentEntries.map((entry) => entry.label)).toEqual([
+    'Bin XMAS',
+    'Bin B014',
+  ]);
 });
 
 describe('after a restart', () => {
@@ -120,7 +134,9 @@ describe('after a restart', () => {
     device.systemSearch.eraseState();
     device.restartApp();
     await device.updateIndex();
-    expect(Array.from(device.systemSearch.entriesById.values(), (entry) => entry.label)).toEqual(['Bin XMAS']);
+    expect(Array.from(device.systemSearch.entriesById.values(), (entry) => entry.label)).toEqual([
+      'Bin XMAS',
+    ]);
   });
 
   test('removes a bin whose first indexing was never confirmed', async () => {
@@ -129,7 +145,10 @@ describe('after a restart', () => {
     systemSearch.eraseState();
     device.restartApp();
     const { writeState } = systemSearch;
-    jest.spyOn(systemSearch, 'writeState').mockImplementationOnce(writeState).mockRejectedValueOnce(new Error('Terminated'));
+    jest
+      .spyOn(systemSearch, 'writeState')
+      .mockImplementationOnce(writeState)
+      .mockRejectedValueOnce(new Error('Terminated'));
     await device.updateIndex();
 
     await device.deleteBin();
@@ -145,7 +164,9 @@ describe('after a failure', () => {
     failOnce(device.systemSearch, 'indexBin');
     await device.addItem('Drill');
     await device.updateIndex();
-    expect(device.logger.warnings.map(({ message }) => message)).toEqual([`indexBin(${device.binId}) failed`]);
+    expect(device.logger.warnings.map(({ message }) => message)).toEqual([
+      `indexBin(${device.binId}) failed`,
+    ]);
   });
 
   test('retries indexBin at the next update', async () => {

@@ -33,15 +33,25 @@ function hashText(text) {
 
 function getContentHash(bin) {
   if (!contentHashesByBin.has(bin)) {
-    const contents = bin.items.map((item) => [item.name, item.brand, item.checkedOutAt, item.checkoutNote]);
-    contentHashesByBin.set(bin, hashText(JSON.stringify([bin.code, bin.labelAlias, bin.updatedAt, contents])));
+    const contents = bin.items.map((item) => [
+      item.name,
+      item.brand,
+      item.checkedOutAt,
+      item.checkoutNote,
+    ]);
+    contentHashesByBin.set(
+      bin,
+      hashText(JSON.stringify([bin.code, bin.labelAlias, bin.updatedAt, contents])),
+    );
   }
   return contentHashesByBin.get(bin);
 }
 
 /** Returns a string that changes whenever the bin's entry or the answers about its items would. */
 export function getFingerprint(snapshot, bin, { language }) {
-  return [FORMAT_VERSION, language, selectBinPathText(snapshot, bin), getContentHash(bin)].join(' ');
+  return [FORMAT_VERSION, language, selectBinPathText(snapshot, bin), getContentHash(bin)].join(
+    ' ',
+  );
 }
 
 /** @returns {SystemEntry} */

@@ -57,11 +57,14 @@ export async function buildAnswerCatalog(itemPaths, t) {
   const groups = await groupByName(itemPaths);
   const getName = (paths) => paths[0].item.name;
 
-  const answers = await mapInSlices(sortBy(groups, (paths) => getName(paths).length), (paths) => {
-    const texts = uniq(paths.flatMap(({ item }) => [item.name, item.brand ?? '']));
-    const keywords = uniq(splitWords(texts.join(' ')).flatMap(listForms));
-    return { keywords, text: answerWhere(paths, t) };
-  });
+  const answers = await mapInSlices(
+    sortBy(groups, (paths) => getName(paths).length),
+    (paths) => {
+      const texts = uniq(paths.flatMap(({ item }) => [item.name, item.brand ?? '']));
+      const keywords = uniq(splitWords(texts.join(' ')).flatMap(listForms));
+      return { keywords, text: answerWhere(paths, t) };
+    },
+  );
 
   return {
     answers,

@@ -10,6 +10,9 @@ test.each([
   expect(parseFindLink(url)).toEqual({ query });
 });
 
-test.each([null, 'lidless://finder', 'lidless://bin/1', 'https://example.com/find?q=tent'])('ignores %s', (url) => {
-  expect(parseFindLink(url)).toBeNull();
-});
+test.each([null, 'lidless://finder', 'lidless://bin/1', 'https://example.com/find?q=tent'])(
+  'ignores %s',
+  (url) => {
+    expect(parseFindLink(url)).toBeNull();
+  },
+);

@@ -41,7 +41,9 @@ describe('matching', () => {
     ['Screws (1/2")', '(1/2'],
     ['Constructor set', 'constructor'],
   ])('finds "%s" by "%s"', (name, query) => {
-    expect(searchItems([name, 'Rope'], query)).toEqual([{ binId: 'B001', itemId: name, isSuggestion: false }]);
+    expect(searchItems([name, 'Rope'], query)).toEqual([
+      { binId: 'B001', itemId: name, isSuggestion: false },
+    ]);
   });
 
   it.each([
@@ -60,7 +62,10 @@ describe('matching', () => {
   });
 
   it('narrows items by a word of their bin’s label', () => {
-    const bins = [buildBin('B001', ['String lights'], { labelAlias: 'XMAS' }), buildBin('B002', ['Bike lights'])];
+    const bins = [
+      buildBin('B001', ['String lights'], { labelAlias: 'XMAS' }),
+      buildBin('B002', ['Bike lights']),
+    ];
     expect(listIds(searchBins(bins, 'xmas lights'))).toEqual(['String lights']);
   });
 
@@ -90,7 +95,9 @@ describe('matching', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 12 }), (suffix) => {
         const name = `Rope ${suffix}`;
-        expect(searchItems([name], name)).toEqual([{ binId: 'B001', itemId: name, isSuggestion: false }]);
+        expect(searchItems([name], name)).toEqual([
+          { binId: 'B001', itemId: name, isSuggestion: false },
+        ]);
       }),
     );
   });
@@ -98,7 +105,10 @@ describe('matching', () => {
 
 describe('ranking', () => {
   it('puts an exact match, in either number, before a more recent partial one', () => {
-    const bins = [buildBin('B001', ['Tent pegs'], { updatedAt: 2 }), buildBin('B002', ['Tents'], { updatedAt: 1 })];
+    const bins = [
+      buildBin('B001', ['Tent pegs'], { updatedAt: 2 }),
+      buildBin('B002', ['Tents'], { updatedAt: 1 }),
+    ];
     expect(listIds(searchBins(bins, 'tent'))).toEqual(['Tents', 'Tent pegs']);
   });
 
@@ -127,7 +137,9 @@ describe('suggestions', () => {
     ['Extension cord', 'extention cord'],
     ['Light bulbs', 'lightbulb'],
   ])('suggests "%s" for "%s"', (name, query) => {
-    expect(searchItems([name, 'Rope'], query)).toEqual([{ binId: 'B001', itemId: name, isSuggestion: true }]);
+    expect(searchItems([name, 'Rope'], query)).toEqual([
+      { binId: 'B001', itemId: name, isSuggestion: true },
+    ]);
   });
 
   it('suggests nothing three edits away', () => {
@@ -156,7 +168,9 @@ describe('updateSearchIndex', () => {
 
   it('answers as a new index would after any sequence of edits and deletions', () => {
     const names = fc.subarray(['Red rope', 'Blue rope', 'Tent', 'Tent pegs', 'Knives']);
-    const edits = fc.array(fc.tuple(fc.integer({ min: 1, max: 6 }), fc.option(names)), { minLength: 1 });
+    const edits = fc.array(fc.tuple(fc.integer({ min: 1, max: 6 }), fc.option(names)), {
+      minLength: 1,
+    });
     const queries = fc.constantFrom('rope', 'tent', 'knife', 'b00', 'b002 rope', 'tnet');
 
     fc.assert(
