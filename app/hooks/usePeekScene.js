@@ -14,11 +14,12 @@ const CAPTION_MARGIN = 6;
 export function usePeekScene({ isActive, targetsByBinId, viewSize, topInset, bottomInset }) {
   const { bins, binsById } = useSnapshot();
   const { fontScale } = useWindowDimensions();
+  const viewWidth = viewSize?.width;
 
   const labelIndex = useMemo(() => (isActive ? createLabelIndex(bins) : null), [isActive, bins]);
   const getCaption = useMemo(
-    () => createCaptionCache({ binsById, targetsByBinId, fontScale }),
-    [binsById, targetsByBinId, fontScale],
+    () => createCaptionCache({ binsById, targetsByBinId, fontScale, viewWidth }),
+    [binsById, targetsByBinId, fontScale, viewWidth],
   );
 
   return useMemo(() => {

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import { useEffect, useMemo, useState } from 'react';
 
 const PHONE_VIEW = { width: 390, height: 760 };
-const MAX_INITIAL_Y = 45;
+const MAX_INITIAL_Y = 35;
 const MIN_ZOOM = 0.3;
 const MAX_ZOOM = 4;
 const ZOOM_PER_WHEEL_PIXEL = 0.0015;

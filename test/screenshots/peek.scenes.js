@@ -66,7 +66,7 @@ defineScene('peek guided', { scenario: 'sample' }, async (scene) => {
 defineScene('peek guided to several bins', { scenario: 'sample' }, async (scene) => {
   const { page, t, press, capture } = scene;
   await searchFor(scene, 'light');
-  await press('find.guideAll');
+  await press('find.guideToAll');
   await page.getByTestId('outline-B014').waitFor();
   await capture('peek-guided-several');
   await page.getByText(t('peek.guide.query', { query: 'light', count: 3 })).click();

@@ -26,6 +26,7 @@ export function buildPeekScene({ bins, viewSize, guidedBins = [] }) {
     binsById: new Map(bins.map((bin) => [bin.id, bin])),
     targetsByBinId: new Map(guidedBins.map((bin) => [bin.id, { bin, items: [] }])),
     fontScale: 1,
+    viewWidth: viewSize.width,
   });
   const bounds = { x: 0, y: 0, ...viewSize };
   return { labelIndex: createLabelIndex(bins), getCaption, viewSize, bounds };

@@ -29,7 +29,7 @@ export default StyleSheet.create({
     position: 'absolute',
     left: -STEM_WIDTH / 2,
     width: STEM_WIDTH,
-    height: stemLength - 3,
+    height: stemLength - 4,
     borderRadius: STEM_WIDTH / 2,
     backgroundColor: colors.text,
     pointerEvents: 'none',

@@ -9,7 +9,13 @@ import EmptyState from '../EmptyState';
 import Screen from '../Screen';
 
 /** Peek without a camera. `reason` 'undetermined' is the first run, which introduces the app. */
-export default function PeekAccessState({ reason, footer, onRequestPermission, onRetry }) {
+export default function PeekAccessState({
+  reason,
+  isCompact,
+  footer,
+  onRequestPermission,
+  onRetry,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -25,7 +31,7 @@ export default function PeekAccessState({ reason, footer, onRequestPermission, o
     <Screen footer={footer}>
       {reason === 'undetermined' ? (
         <EmptyState
-          drawing={<IntroDrawing />}
+          drawing={!isCompact && <IntroDrawing />}
           title={t('peek.intro.title')}
           message={t('peek.intro.message')}
         >

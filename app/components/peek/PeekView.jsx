@@ -18,7 +18,7 @@ import { resolveGuideTargets } from '../../utils/peek/resolveGuideTargets';
  * @param {object} props
  * @param {{targets: {binId: string, itemId: string|null}[], query?: string}|null} props.guide
  * @param {(binIds: string[]) => void} props.onVisibleBinsChange Called when that set changes.
- * @param {boolean} props.isCompact Leaves out the search bar.
+ * @param {boolean} props.isCompact For a short pane: leaves out the search bar.
  */
 export default function PeekView({
   guide,
@@ -51,6 +51,7 @@ export default function PeekView({
     return (
       <PeekAccessState
         reason={permission === 'granted' ? 'unavailable' : permission}
+        isCompact={isCompact}
         footer={guideCard}
         onRequestPermission={requestPermission}
         onRetry={() => setIsUnavailable(false)}

@@ -1,18 +1,8 @@
 import { getCenterX, getCenterY } from './boxes';
+import { indexByBinId } from './indexByBinId';
 
 /** In label heights: how far from its predicted position a label may turn up. */
 const MAX_ASSIGNMENT_DISTANCE = 3;
-
-function indexTracksByBinId(tracks) {
-  const tracksByBinId = new Map();
-  for (const track of tracks) {
-    for (const binId of track.binIds) {
-      if (tracksByBinId.has(binId)) tracksByBinId.get(binId).push(track);
-      else tracksByBinId.set(binId, [track]);
-    }
-  }
-  return tracksByBinId;
-}
 
 /** A label that names one bin is the same label wherever a fast pan has taken it. */
 function isSameUniqueLabel(track, { binIds, readings }) {
@@ -21,7 +11,7 @@ function isSameUniqueLabel(track, { binIds, readings }) {
 
 /** Pairs observations with tracks of the same bin, nearest first. Returns a Map from the former. */
 export function assignObservations(tracks, observations) {
-  const tracksByBinId = indexTracksByBinId(tracks);
+  const tracksByBinId = indexByBinId(tracks);
   const candidates = [];
   for (const observation of observations) {
     const { box } = observation.readings[0];

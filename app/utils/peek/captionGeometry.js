@@ -6,16 +6,18 @@ export const CAPTION_METRICS = {
   headerHeight: 24,
   lineHeight: 18,
   fullWidth: 148,
-  lineWidth: 116,
+  lineWidth: 124,
   chipHeight: 27,
   chipPadding: 22,
   chipCharacterWidth: 10,
-  stemLength: 12,
+  stemLength: 15,
 };
 export const MAX_CAPTION_FONT_SCALE = 1.4;
+/** Of the view's width, so that a narrow phone still fits two full captions side by side. */
+const MAX_WIDTH_RATIO = 0.42;
 
 /** Returns the width and height of a caption at each of its three sizes. */
-export function getCaptionDimensions({ label, lines }, fontScale) {
+export function getCaptionDimensions({ label, lines }, { fontScale, viewWidth }) {
   const { paddingVertical, headerHeight, lineHeight, fullWidth, lineWidth } = CAPTION_METRICS;
   const { chipHeight, chipPadding, chipCharacterWidth } = CAPTION_METRICS;
   const scale = Math.min(Math.max(fontScale, 1), MAX_CAPTION_FONT_SCALE);
@@ -25,7 +27,10 @@ export function getCaptionDimensions({ label, lines }, fontScale) {
 
   return {
     // A caption without items has one line that says so.
-    full: { width: fullWidth * scale, height: getHeight(Math.max(lines.length, 1)) },
+    full: {
+      width: Math.min(fullWidth, viewWidth * MAX_WIDTH_RATIO) * scale,
+      height: getHeight(Math.max(lines.length, 1)),
+    },
     line: { width: lineWidth * scale, height: getHeight(1) },
     chip: { width: chipWidth * scale, height: chipHeight * scale },
   };

@@ -1,5 +1,6 @@
 import { assignObservations } from './assignObservations';
 import { intersectBinIds } from './groupReadings';
+import { MAX_PREDICTION_MS } from './labelMotion';
 import { buildPart, estimatePose, measurePose } from './labelShape';
 
 /**
@@ -26,6 +27,8 @@ const TRACK_TIMEOUT_MS = 550;
 const POSITION_GAIN = 0.85;
 const VELOCITY_GAIN = 0.7;
 const HEIGHT_GAIN = 0.5;
+/** How far each frame pulls a label's velocity to the mean of all labels. */
+const VELOCITY_SHARING = 0.6;
 /** In label heights. A larger error is a jump of the camera, which says nothing of its speed. */
 const MAX_CONTINUOUS_ERROR = 3;
 /** Keeps two frames that arrive together from turning noise into speed. */
@@ -69,6 +72,16 @@ function getMean(entries, name) {
   return entries.length > 0 ? sum / entries.length : 0;
 }
 
+/** The mean velocity is the camera's, and has less noise than any one label's. */
+function shareVelocity(tracks) {
+  const meanX = getMean(tracks, 'velocityX');
+  const meanY = getMean(tracks, 'velocityY');
+  for (const track of tracks) {
+    track.velocityX += (meanX - track.velocityX) * VELOCITY_SHARING;
+    track.velocityY += (meanY - track.velocityY) * VELOCITY_SHARING;
+  }
+}
+
 /** `update(observations, timestamp)` takes one frame and returns the Tracks, oldest first. */
 export function createLabelTracker() {
   let tracks = [];
@@ -109,8 +122,8 @@ export function createLabelTracker() {
     // The system clock was set back.
     if (elapsedMs < 0) tracks = [];
     for (const track of tracks) {
-      track.x += track.velocityX * elapsedMs;
-      track.y += track.velocityY * elapsedMs;
+      track.x += track.velocityX * Math.min(elapsedMs, MAX_PREDICTION_MS);
+      track.y += track.velocityY * Math.min(elapsedMs, MAX_PREDICTION_MS);
       track.missedFrameCount += 1;
     }
 
@@ -128,6 +141,7 @@ export function createLabelTracker() {
     tracks = tracks.filter((track) => !isMissingFor(track, TRACK_TIMEOUT_MS, timestamp));
     for (const track of tracks)
       correctMotion(track, errorsByTrack.get(track) ?? meanError, intervalMs);
+    shareVelocity(tracks);
 
     for (const observation of observations) {
       if (tracksByObservation.has(observation)) continue;

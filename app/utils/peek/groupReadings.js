@@ -1,4 +1,5 @@
 import { getCenterY, getGap } from './boxes';
+import { indexByBinId } from './indexByBinId';
 
 /**
  * What one frame shows of one label: at most one reading of each kind, most reliable first.
@@ -16,38 +17,36 @@ export function intersectBinIds(binIds, otherBinIds) {
   return binIds.filter((binId) => otherBinIds.includes(binId));
 }
 
-/** A sticker has its code to the right of its QR. */
-function isCodeOfQr(code, qr) {
-  const gap = code.x - qr.x - qr.width;
-  return (
-    Math.abs(gap) < qr.width * MAX_CODE_GAP &&
-    Math.abs(getCenterY(code) - getCenterY(qr)) < qr.height / 2
-  );
-}
+const hasKind = ({ readings }, kind) => readings.some((reading) => reading.kind === kind);
 
-function findObservation(observations, reading) {
-  const { box, kind } = reading;
+/** Returns the nearest observation of the same bin that `reading` is close enough to be part of. */
+function findAdjacentObservation(observationsByBinId, { binIds, kind, box }) {
   let nearestObservation = null;
   let nearestGap = Infinity;
-
-  for (const observation of observations) {
-    const [first] = observation.readings;
-    // Most observations are on other rows, and this test is the cheapest.
-    const maxGap = MAX_PART_GAP * (box.height > first.box.height ? box.height : first.box.height);
-    if (first.box.y - box.y - box.height > maxGap) continue;
-    if (box.y - first.box.y - first.box.height > maxGap) continue;
-
-    const gap = getGap(first.box, box);
-    if (gap > maxGap || gap >= nearestGap) continue;
-    if (observation.readings.some((other) => other.kind === kind)) continue;
-    const isSameLabel =
-      intersectBinIds(observation.binIds, reading.binIds).length > 0 ||
-      (first.kind === 'qr' && kind === 'code' && isCodeOfQr(box, first.box));
-    if (!isSameLabel) continue;
-    nearestObservation = observation;
-    nearestGap = gap;
+  for (const binId of binIds) {
+    for (const observation of observationsByBinId.get(binId) ?? []) {
+      const otherBox = observation.readings[0].box;
+      const gap = getGap(otherBox, box);
+      const isAdjacent = gap <= MAX_PART_GAP * Math.max(box.height, otherBox.height);
+      if (!isAdjacent || gap >= nearestGap || hasKind(observation, kind)) continue;
+      nearestObservation = observation;
+      nearestGap = gap;
+    }
   }
   return nearestObservation;
+}
+
+/** Returns the observation of a QR that has `reading` where its sticker prints the code. */
+function findQrBesideCode(observations, { kind, box }) {
+  if (kind !== 'code') return null;
+  return observations.find((observation) => {
+    const qrBox = observation.readings[0].box;
+    return (
+      Math.abs(box.x - qrBox.x - qrBox.width) < qrBox.width * MAX_CODE_GAP &&
+      Math.abs(getCenterY(box) - getCenterY(qrBox)) < qrBox.height / 2 &&
+      !hasKind(observation, 'code')
+    );
+  });
 }
 
 /**
@@ -59,10 +58,13 @@ function findObservation(observations, reading) {
 export function groupReadings(readings) {
   const observations = [];
   for (const kind of KINDS_BY_RELIABILITY) {
+    const observationsByBinId = indexByBinId(observations);
     const newObservations = [];
     for (const reading of readings) {
       if (reading.kind !== kind) continue;
-      const observation = findObservation(observations, reading);
+      const observation =
+        findAdjacentObservation(observationsByBinId, reading) ??
+        findQrBesideCode(observations, reading);
       if (!observation) {
         newObservations.push({ binIds: reading.binIds, readings: [reading] });
         continue;

@@ -11,8 +11,10 @@
  * @property {number} errorY
  */
 
-const MAX_PREDICTION_MS = 300;
+export const MAX_PREDICTION_MS = 300;
 const ERROR_DECAY_MS = 30;
+/** Points per millisecond. Slower motion is mostly noise, which would shake a still caption. */
+const NOISE_SPEED = 0.045;
 
 /** Returns where the label is at `time`. A correction is blended in, so the caption does not jump. */
 export function predictLabelBox(motion, time) {
@@ -30,7 +32,17 @@ export function predictLabelBox(motion, time) {
 
 /** Returns the Motion that continues `previousMotion`, if any, at `time`, and its `targetBox` then. */
 export function buildMotion({ box, velocityX, velocityY, timestamp }, previousMotion, time) {
-  const motion = { timestamp, box, velocityX, velocityY, updatedAt: time, errorX: 0, errorY: 0 };
+  const squaredSpeed = velocityX ** 2 + velocityY ** 2;
+  const confidence = squaredSpeed / (squaredSpeed + NOISE_SPEED ** 2);
+  const motion = {
+    timestamp,
+    box,
+    velocityX: velocityX * confidence,
+    velocityY: velocityY * confidence,
+    updatedAt: time,
+    errorX: 0,
+    errorY: 0,
+  };
   const targetBox = predictLabelBox(motion, time);
   if (previousMotion) {
     const drawnBox = predictLabelBox(previousMotion, time);

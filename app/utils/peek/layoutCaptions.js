@@ -1,4 +1,3 @@
-import { getCenterY } from './boxes';
 import { getCaptionBox } from './captionGeometry';
 
 /**
@@ -19,6 +18,8 @@ const SIDES_BY_SIZE = {
   full: ['above', 'below'],
 };
 const MIN_GAP = 4;
+/** The share of its own label that a caption may cover when the bounds push it back. */
+const MAX_LABEL_COVER = 0.25;
 /** The extra room that a caption needs to grow or to move back above, so noise cannot flip it. */
 const HYSTERESIS = 6;
 
@@ -69,13 +70,14 @@ function findSlot(request, size, { index, slots, bounds }) {
   const { labelBox, previousPlacement } = request;
   const dimensions = request.dimensions[size];
   if (dimensions.width > bounds.width || dimensions.height > bounds.height) return null;
+  const maxCover = labelBox.height * MAX_LABEL_COVER;
 
   for (const side of SIDES_BY_SIZE[size]) {
     const placement = { size, side };
     const margin = isImprovement(placement, previousPlacement) ? HYSTERESIS : 0;
     const box = getCaptionBox(labelBox, dimensions, side, bounds);
-    if (side === 'above' && box.y + box.height + margin > getCenterY(labelBox)) continue;
-    if (side === 'below' && box.y - margin < getCenterY(labelBox)) continue;
+    if (side === 'above' && box.y + box.height + margin > labelBox.y + maxCover) continue;
+    if (side === 'below' && box.y - margin < labelBox.y + labelBox.height - maxCover) continue;
     const area = getReservedArea(request, box, side, bounds);
     if (isAreaFree(area, MIN_GAP + margin, slots, index)) return { placement, area };
   }
