@@ -44,7 +44,7 @@ export default function RecentlyDeletedScreen() {
         onPress: () => purgeEntries([entry], t('recentlyDeleted.purgeOneTitle', { name })),
       },
     ];
-    const subtitle = [path, contents].filter(Boolean).join('\n');
+    const subtitle = [path, contents.join(' · ')].filter(Boolean).join('\n');
     return openSheet(MenuSheet, { title: name, subtitle, actions });
   }
 

@@ -29,13 +29,12 @@ function pickFile(scene, key, contents) {
   return chooseFile(scene.page, () => pressRow(scene, key), contents);
 }
 
-async function returnToTabs({ page, press }) {
-  if (!(await page.getByRole('tablist').isVisible())) await press('common.back');
-}
-
-async function confirmDeletion({ page, press }) {
+/** Presses Delete, and waits until its Undo toast has come and gone. */
+async function confirmDeletion({ page, t, press }) {
   await press('common.delete');
-  await page.getByRole('dialog', { includeHidden: true }).last().waitFor({ state: 'detached' });
+  const undoButton = page.getByRole('button', { name: t('common.undo') });
+  await undoButton.waitFor();
+  await undoButton.waitFor({ state: 'detached' });
 }
 
 async function deleteShelf(scene, shelfName) {
@@ -52,15 +51,12 @@ async function deleteBin(scene, { shelfName, binName, itemName }) {
   await scene.pressNamed(shelfName);
   await scene.pressNamed(binName);
   await scene.pressNamed(itemName);
-  await scene.press('common.delete');
+  await confirmDeletion(scene);
   await scene.press('bin.menu');
   await scene.press('bin.delete');
   await confirmDeletion(scene);
-  await returnToTabs(scene);
+  if (!(await scene.page.getByRole('tablist').isVisible())) await scene.press('common.back');
 }
-
-const waitForToastToHide = ({ page, t }) =>
-  page.getByRole('button', { name: t('common.undo') }).waitFor({ state: 'detached' });
 
 defineScene('data first use', {}, async (scene) => {
   await openSettingsRow(scene, 'recentlyDeleted.title');
@@ -97,7 +93,6 @@ defineScene('data restore', { scenario: 'sample', fileSpeed: 'slow' }, async (sc
   const backup = await receiveFile(scene.page, () => scene.press('backup.start'));
   await scene.press('common.back');
   await deleteShelf(scene, /^Middle shelf/);
-  await waitForToastToHide(scene);
   await openSettingsRow(scene, 'backup.title');
   await pickFile(scene, 'restore.start', backup);
   await scene.page.getByText(/[3-6]\d\s?%/).waitFor();
@@ -109,7 +104,6 @@ defineScene('data restore', { scenario: 'sample', fileSpeed: 'slow' }, async (sc
 defineScene('data recently deleted', { scenario: 'sample' }, async (scene) => {
   await deleteShelf(scene, /^Middle shelf/);
   await deleteBin(scene, { shelfName: /^Top shelf/, binName: /^B003/, itemName: /^Gloves/ });
-  await waitForToastToHide(scene);
   await openSettingsRow(scene, 'recentlyDeleted.title');
   await scene.capture('data-deleted');
   await scene.pressNamed(/^B003/);
@@ -123,7 +117,6 @@ defineScene('data longest', { scenario: 'longest' }, async (scene) => {
   const csv = await receiveFile(scene.page, () => pressRow(scene, 'csvExport.start'));
   await scene.press('common.back');
   await deleteBin(scene, { shelfName: /^Metal rack/, binName: /^B1000/, itemName: /^Waterproof/ });
-  await waitForToastToHide(scene);
   await openSettingsRow(scene, 'recentlyDeleted.title');
   await scene.capture('data-longest-deleted');
   await scene.press('common.back');

@@ -16,7 +16,7 @@ export default function DeletedEntryRow({ entry, onPress, onRestore }) {
   const { name, path, contents } = describeDeletedEntry(entry, t);
   const size = usePhotoSize(entry.fileRefs);
   const { record, deletedAt } = entry;
-  const details = [path, record.type !== 'bin' && contents, size].filter(Boolean).join(' · ');
+  const details = [path, record.type !== 'bin' && contents[0], size].filter(Boolean).join(' · ');
   const deletion = t('recentlyDeleted.deletedAt', { date: formatDateTime(deletedAt) });
 
   return (
