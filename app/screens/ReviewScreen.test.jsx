@@ -69,6 +69,15 @@ test('merges a recognized item into the saved one of the same name', async () =>
   expect((await readStoredBin(services)).items).toMatchObject([{ name: 'Gloves', quantity: 3 }]);
 });
 
+test('shows the saved quantity beside one that recognition raised', async () => {
+  await renderReview({
+    bins: [{ items: ['Gloves'] }],
+    outcomes: [[{ name: 'Gloves', quantity: 3 }]],
+  });
+
+  expect(screen.getByText('Was ×1')).toBeOnTheScreen();
+});
+
 test('shows progress, then adds the late items to the edited list', async () => {
   const { services } = await renderCapture();
   await takePhotos(services, [['Tent']]);
@@ -87,7 +96,7 @@ test('shows progress, then adds the late items to the edited list', async () => 
 
 test.each([
   ['RECOGNITION_DOWNLOADING', 'Recognition is still downloading'],
-  ['RECOGNITION_REFUSED', 'Recognition declined to list this'],
+  ['RECOGNITION_REFUSED', 'Recognition declined the photo'],
   ['RECOGNITION_TIMEOUT', 'Recognition took too long'],
   ['RECOGNITION_UNREACHABLE', 'Private Cloud Compute can’t be reached'],
   ['ERR_UNEXPECTED', 'Recognition didn’t work this time'],
@@ -163,6 +172,15 @@ test('opens the camera for the next bin of the shelf after Save', async () => {
   await pressControl(/^Next: B002/);
 
   expect(screen.getByRole('heading', { name: 'Photos for B002' })).toBeOnTheScreen();
+});
+
+test('offers to read the label of a bin without an alias after Save', async () => {
+  await renderReview({ outcomes: [['Tent']] });
+  await pressControl('Save 1 item');
+
+  await pressControl(/^Use existing label/);
+
+  expect(screen.getByRole('heading', { name: 'Label for B001' })).toBeOnTheScreen();
 });
 
 test('makes a new bin on the same shelf after Save', async () => {

@@ -1,6 +1,13 @@
 import { useRoute } from '@react-navigation/native';
 import uniq from 'lodash/uniq';
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useMeasuredSize } from '../../app/hooks/useMeasuredSize';
@@ -27,36 +34,38 @@ export const CAPTURE_OPTIONS = [
 ];
 
 const waitFor = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+const getLabelText = (settings) => settings.get('labelText').replace('unreadable', '~~~');
 const getShot = (index) => CAPTURE_SHOTS[index % CAPTURE_SHOTS.length];
 
 /** Shows a tub's label on the ReadLabel screen, and elsewhere an open bin that changes per photo. */
 export function createPreviewCaptureCamera({ settings }) {
+  const subscribe = (listener) => settings.onChange('labelText', listener);
   let photoCount = 0;
 
-  function drawScene({ isLabel, shotIndex, size }) {
-    const text = settings.get('labelText').replace('unreadable', '~~~');
-    if (isLabel) return drawTapeLabel({ text, ...size });
+  function drawScene({ labelText, shotIndex, size }) {
+    if (labelText) return drawTapeLabel({ text: labelText, ...size });
     const { icons } = getShot(shotIndex);
     const allIcons = uniq([...icons, ...getShot(shotIndex + 1).icons]).slice(0, 6);
     return drawOpenBin({ icons: allIcons, color: BIN_COLOR, ...size });
   }
 
-  async function takePhoto(isLabel) {
+  async function takePhoto(labelText) {
     if (settings.get('stillCamera') === 'fails')
       throw createError('CAMERA_FAILED', 'Option: fails');
-    const uri = drawScene({ isLabel, shotIndex: photoCount, size: PHOTO_SIZE });
-    if (!isLabel) photoCount += 1;
+    const uri = drawScene({ labelText, shotIndex: photoCount, size: PHOTO_SIZE });
+    if (!labelText) photoCount += 1;
     return uri;
   }
 
   return function PreviewCaptureCamera({ ref, isTorchOn, onReady, onUnavailable }) {
     const isLabel = useRoute().name === 'ReadLabel';
+    const labelText = useSyncExternalStore(subscribe, () => isLabel && getLabelText(settings));
     const [viewSize, onLayout] = useMeasuredSize();
     const [shotIndex, setShotIndex] = useState(photoCount);
     const uri = useMemo(() => {
       const height = viewSize && Math.round((PHOTO_SIZE.width * viewSize.height) / viewSize.width);
-      return height && drawScene({ isLabel, shotIndex, size: { ...PHOTO_SIZE, height } });
-    }, [isLabel, shotIndex, viewSize]);
+      return height && drawScene({ labelText, shotIndex, size: { ...PHOTO_SIZE, height } });
+    }, [labelText, shotIndex, viewSize]);
 
     const reportStart = useEffectEvent(() => {
       if (settings.get('stillCamera') !== 'unavailable') onReady();
@@ -64,7 +73,7 @@ export function createPreviewCaptureCamera({ settings }) {
     });
     useEffect(() => reportStart(), []);
     useImperativeHandle(ref, () => ({
-      takePhoto: () => takePhoto(isLabel).finally(() => setShotIndex(photoCount)),
+      takePhoto: () => takePhoto(labelText).finally(() => setShotIndex(photoCount)),
     }));
 
     const filter = isTorchOn ? 'brightness(1.3)' : 'none';
@@ -116,7 +125,6 @@ export function createPreviewRecognizer({ settings, logger }) {
   return {
     recognize: createRecognizer((fileUri) => getShot(getShotIndex(fileUri)).packagingTexts)
       .recognize,
-    readLabel: createRecognizer(() => [settings.get('labelText').replace('unreadable', '~')])
-      .readLabel,
+    readLabel: createRecognizer(() => [getLabelText(settings)]).readLabel,
   };
 }

@@ -1,13 +1,12 @@
+import { openBin } from './navigateApp';
 import { getBinByCode, readStoredSnapshot } from './openTestStore';
-import { pressControl, openTab, renderApp } from './renderApp';
+import { pressControl, renderApp } from './renderApp';
 
-export const BIN_CODE = 'B001';
+const BIN_CODE = 'B001';
 
 /** Opens Bin Detail of the first bin from a fresh launch. */
-export async function openBinDetail() {
-  await openTab('Shelves');
-  await pressControl(/^Top shelf/);
-  await pressControl(new RegExp(`^${BIN_CODE}`));
+export function openBinDetail() {
+  return openBin('Top shelf', BIN_CODE);
 }
 
 /** Starts the app with `bins` on one shelf, on Bin Detail of the first. */

@@ -29,9 +29,9 @@ export default function NextBinSheet({ binId, onClose }) {
     t('common.photoCount', { count: bin.photos.length }),
   ];
 
-  function captureNextBin() {
+  function showScreen(routeName, params) {
     onClose();
-    navigation.navigate('Capture', { binId: nextBin.id });
+    navigation.navigate(routeName, params);
   }
 
   function addNextBin() {
@@ -53,7 +53,7 @@ export default function NextBinSheet({ binId, onClose }) {
             leading={<BinThumbnail bin={nextBin} size={sizes.iconTile} />}
             title={t('nextBin.capture', { label: getBinLabel(nextBin) })}
             subtitle={t('nextBin.captureHint')}
-            onPress={captureNextBin}
+            onPress={() => showScreen('Capture', { binId: nextBin.id })}
           />
         )}
         <ListRow
@@ -63,6 +63,15 @@ export default function NextBinSheet({ binId, onClose }) {
           subtitle={shelf.name}
           onPress={addNextBin}
         />
+        {!bin.labelAlias && (
+          <ListRow
+            hasChevron
+            icon="scan-outline"
+            title={t('bin.useExistingLabel')}
+            subtitle={t('nextBin.labelHint', { code: bin.code })}
+            onPress={() => showScreen('ReadLabel', { binId })}
+          />
+        )}
       </Card>
     </Sheet>
   );

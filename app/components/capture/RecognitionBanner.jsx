@@ -9,14 +9,13 @@ export default function RecognitionBanner({ binId, notice, photoCount }) {
   const draftStore = useDraftStore();
   const { t, language } = useTranslation();
   const { code, failedCount } = notice;
-  const reason = t(`recognition.${code}.title`);
   const isPartial = failedCount > 0 && failedCount < photoCount && !isModelMissing(code);
   const canRetry = failedCount > 0 && code !== 'RECOGNITION_UNSUPPORTED';
 
   return (
     <Banner
       icon={isModelMissing(code) ? 'create-outline' : undefined}
-      title={reason}
+      title={t(`recognition.${code}.title`)}
       message={
         isPartial
           ? t('recognition.partial', { count: failedCount, total: photoCount })

@@ -8,11 +8,15 @@ export function hasReviewBadge(row) {
 /** Says where a ReviewRow comes from. */
 export default function ReviewBadge({ row }) {
   const { t } = useTranslation();
+  const savedLabel =
+    row.quantity === row.savedQuantity
+      ? t('review.alreadySaved')
+      : t('review.savedQuantity', { count: row.savedQuantity });
   return (
     <>
       {row.seenIn > 1 && <Badge label={t('review.seenIn', { count: row.seenIn })} />}
       {row.isUncertain && <Badge isMuted label={t('review.uncertain')} />}
-      {Boolean(row.id) && <Badge isMuted label={t('review.alreadySaved')} />}
+      {Boolean(row.id) && <Badge isMuted label={savedLabel} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { colors, radii, sizes } from '../../theme';
 export default StyleSheet.create({
   strip: { marginHorizontal: -sizes.screenMargin },
   content: { gap: 8, paddingHorizontal: sizes.screenMargin },
-  photo: { width: 113, height: 86 },
+  photo: { width: 104, height: 86 },
   addTile: {
     minWidth: 96,
     height: 86,

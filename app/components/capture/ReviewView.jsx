@@ -10,7 +10,7 @@ import { useTranslation } from '../../context/TranslationContext';
 import { useRecognitionNotice } from '../../hooks/useRecognitionNotice';
 import { isRowIncluded, useReviewActions } from '../../hooks/useReviewActions';
 import { useReviewEditor } from '../../hooks/useReviewEditor';
-import LabelChip from '../bins/LabelChip';
+import BinChip from '../bins/BinChip';
 import Button from '../Button';
 import ItemEditor from '../items/ItemEditor';
 import NavigationHeader from '../NavigationHeader';
@@ -38,7 +38,7 @@ export default function ReviewView({ bin }) {
       left={<Button isCompact variant="plain" label={t('common.cancel')} onPress={cancelReview} />}
       right={
         <View style={styles.chip}>
-          <LabelChip text={bin.code} />
+          <BinChip bin={bin} />
         </View>
       }
     />

@@ -7,11 +7,21 @@ const MIN_CHECKED_CONFIDENCE = 0.5;
 /**
  * An EditorRow (see hooks/useItemEditor.js) with what recognition says about it.
  *
- * @typedef {EditorRow & {seenIn: number, isUncertain: boolean}} ReviewRow
+ * @typedef {EditorRow & {seenIn: number, isUncertain: boolean, savedQuantity?: number}} ReviewRow
  */
 
 function buildSavedRow({ id, name, brand, quantity, source }) {
-  return { key: id, id, name, brand, quantity, source, seenIn: 0, isUncertain: false };
+  return {
+    key: id,
+    id,
+    name,
+    brand,
+    quantity,
+    savedQuantity: quantity,
+    source,
+    seenIn: 0,
+    isUncertain: false,
+  };
 }
 
 function buildCandidateRow({ name, brand, quantity, confidence, seenIn }, locale) {
