@@ -10,15 +10,14 @@ import { useTranslation } from '../context/TranslationContext';
 export default function NavigationHeader({ title, subtitle, left, right, children }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const backButton = (
+    <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+  );
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        {left === undefined ? (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
-        ) : (
-          left
-        )}
+      <View style={styles.left}>
+        <View style={styles.actions}>{left === undefined ? backButton : left}</View>
       </View>
       <View style={styles.center}>
         {children ?? (
@@ -32,7 +31,9 @@ export default function NavigationHeader({ title, subtitle, left, right, childre
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={styles.right}>
+        <View style={styles.actions}>{right}</View>
+      </View>
     </View>
   );
 }

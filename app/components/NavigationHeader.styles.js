@@ -11,7 +11,9 @@ export default StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: 10,
   },
-  side: { flexGrow: 1, flexShrink: 0, minWidth: sizes.touchTarget, flexDirection: 'row', gap: 8 },
-  right: { justifyContent: 'flex-end' },
+  left: { flexGrow: 1, alignItems: 'flex-start' },
+  right: { flexGrow: 1, alignItems: 'flex-end' },
+  // An empty side takes a button's width too, which keeps the title centred.
+  actions: { minWidth: sizes.touchTarget, flexDirection: 'row', gap: 8 },
   center: { flexShrink: 1, alignItems: 'center', minWidth: 0 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from '../../context/TranslationContext';
 import { selectBinPathText } from '../../store/selectors';
 import { getBinLabel } from '../../utils/bins/getBinLabel';
 import BinThumbnail from '../bins/BinThumbnail';
+import ReviewAside from '../capture/ReviewAside';
 import IconTile from '../IconTile';
 import PanePlaceholder from './PanePlaceholder';
 import SplitPanes from './SplitPanes';
@@ -43,10 +44,11 @@ function RouteAside({ routeName }) {
 
 /** Keeps a one-pane screen off the hinge, with the bin or the purpose of the task beside it. */
 export default function TaskPane({ routeName, binId, children }) {
-  return (
-    <SplitPanes
-      primary={children}
-      secondary={binId ? <BinAside binId={binId} /> : <RouteAside routeName={routeName} />}
-    />
-  );
+  function renderAside() {
+    if (!binId) return <RouteAside routeName={routeName} />;
+    const binAside = <BinAside binId={binId} />;
+    return routeName === 'Review' ? <ReviewAside binId={binId} fallback={binAside} /> : binAside;
+  }
+
+  return <SplitPanes primary={children} secondary={renderAside()} />;
 }

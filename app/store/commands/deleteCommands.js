@@ -1,12 +1,12 @@
 import { createError } from '../../utils/errors/createError';
 import { isDeleted, OWN_ZONE_ID } from '../../utils/records/recordTypes';
 import { listLineage, listLiveDescendants } from '../recordTree';
-import { requireBinCapacity, requireRecord } from './guards';
+import { requireBinCapacity, requireRecord, requireShownRecord } from './guards';
 
 /** Sets `deletedAt` on each record, which also hides its descendants. restoreRecords undoes it. */
 export function deleteRecords(transaction, { ids }) {
   for (const id of ids) {
-    const record = requireRecord(transaction, id);
+    const record = requireShownRecord(transaction, id);
     transaction.updateRecord(record, { deletedAt: transaction.now });
     if (record.type === 'location' && record.zoneId !== OWN_ZONE_ID) {
       throw createError('OWNER_ONLY', `Only the owner of zone ${record.zoneId} deletes a location`);

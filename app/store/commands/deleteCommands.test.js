@@ -46,3 +46,13 @@ test('counts every bin of a restored shelf toward the free limit', async () => {
     code: 'FREE_LIMIT',
   });
 });
+
+test('deletes the shared copy of a bin once the own copy with its id is deleted', async () => {
+  const { store, top } = await openGarage({ id: 'ana', role: 'editor', ownerName: 'Ana' });
+  await store.run(({ reader, putRecord }) =>
+    reader.listRecords('ana').forEach((record) => putRecord({ ...record, zoneId: 'own' })),
+  );
+  await store.run(deleteRecords, { ids: [top.bins[0].id] });
+  await store.run(deleteRecords, { ids: [top.bins[0].id] });
+  expect(getBinByCode(store.getSnapshot(), 'B001')).toBeUndefined();
+});

@@ -11,9 +11,19 @@ export function requireRecord({ reader }, id) {
   return record;
 }
 
-/** Like requireRecord, and throws REMOVED, with `recordId`, when it or an ancestor is deleted. */
+/**
+ * Like requireRecord, but prefers the copy that the screens show: a restored backup can put one id
+ * in two zones.
+ */
+export function requireShownRecord(transaction, id) {
+  const { reader } = transaction;
+  const copies = reader.listZones().map((zone) => reader.getRecord(zone.id, id));
+  return copies.find((copy) => copy && !isRemoved(reader, copy)) ?? requireRecord(transaction, id);
+}
+
+/** Like requireShownRecord, and throws REMOVED, with `recordId`, when it or an ancestor is deleted. */
 export function requireLiveRecord(transaction, type, id) {
-  const record = requireRecord(transaction, id);
+  const record = requireShownRecord(transaction, id);
   if (record.type !== type) {
     throw createError('NOT_FOUND', `Record ${id} has type ${record.type}, expected ${type}`);
   }

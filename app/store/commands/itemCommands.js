@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import { checkoutNoteSchema, fileRefSchema, itemContentSchema, parseInput } from '../schemas';
-import { requireLiveRecord, requireRecord } from './guards';
+import { requireLiveRecord, requireShownRecord } from './guards';
 
 const getContent = ({ name, brand, quantity }) => ({ name, brand, quantity });
 
@@ -46,7 +46,7 @@ export function saveBinContents(transaction, { binId, originalItems = [], items,
 
   for (const original of originalItems) {
     const row = rowsById.get(original.id);
-    const record = requireRecord(transaction, original.id);
+    const record = requireShownRecord(transaction, original.id);
     if (!row) {
       transaction.updateRecord(record, { deletedAt: transaction.now });
       deletedItemIds.push(original.id);
