@@ -96,6 +96,15 @@ export async function createSyncSimulation(harness) {
     syncOtherBeforeUpload: ({ index }) =>
       syncWithHook(index, 'beforeWrite', () => syncDevices(devices[(index + 1) % DEVICE_COUNT])),
 
+    // Both later edits follow a timestamp that is ahead of their clocks, so theirs are equal.
+    async editAfterFastClock({ command }) {
+      const [owner, fastOwner, editor] = devices;
+      await runCommand(1, command);
+      await syncDevices(fastOwner, owner, editor);
+      await runCommand(0, { ...command, text: `${command.text} 1` });
+      await runCommand(2, { ...command, text: `${command.text} 2` });
+    },
+
     // The old engine waits for ever for the response, as if its process had been killed.
     async restartDuringUpload({ index }) {
       await new Promise((resolve, reject) => {

@@ -11,7 +11,8 @@ const TIMEOUT_PER_HISTORY_MS = 10000;
 const MINUTE_MS = 60 * 1000;
 
 const WEIGHTS_BY_STEP_KIND = {
-  edit: 12,
+  edit: 10,
+  editAfterFastClock: 2,
   sync: 4,
   disconnect: 1,
   reconnect: 2,
