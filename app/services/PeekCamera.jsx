@@ -1,14 +1,7 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import {
-  Camera,
-  CommonResolutions,
-  useFrameOutput,
-  VisionCamera,
-} from 'react-native-vision-camera';
-import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Camera, VisionCamera } from 'react-native-vision-camera';
 
-import { detectLabels } from '../../modules/label-detector';
-import { getUprightGeometry } from '../utils/peek/frameGeometry';
+import { useDetectionOutput } from './useDetectionOutput';
 
 /**
  * @typedef {object} PeekFrame
@@ -26,60 +19,6 @@ import { getUprightGeometry } from '../utils/peek/frameGeometry';
  * @property {Function} onLayout
  * @property {object} style
  */
-
-// Detection is slower than the camera, so one frame is in flight at most and the rest are skipped.
-const isDetecting = createSynchronizable(false);
-
-function useDetectionOutput({ onFrame, onError }) {
-  // The worklet captures `detectFrame`, which must stay the same function across renders.
-  const listeners = useRef(null);
-  useEffect(() => {
-    listeners.current = { onFrame, onError };
-  });
-
-  const detectFrame = useCallback(async (buffer, { timestamp, ...geometry }) => {
-    try {
-      const { rotationDegrees, frameSize } = getUprightGeometry(geometry);
-      const luma = new Uint8Array(buffer);
-      const detections = await detectLabels(luma, { ...geometry, rotationDegrees });
-      listeners.current.onFrame({ timestamp, frameSize, detections });
-    } catch (error) {
-      listeners.current.onError(error);
-    } finally {
-      isDetecting.setBlocking(false);
-    }
-  }, []);
-
-  const handleFrame = useCallback(
-    (frame) => {
-      'worklet';
-      try {
-        if (isDetecting.getBlocking()) return;
-        const [lumaPlane] = frame.getPlanes();
-        const { width, height, orientation } = frame;
-        const { bytesPerRow } = lumaPlane;
-        const buffer = lumaPlane.getPixelBuffer();
-        isDetecting.setBlocking(true);
-        // `frame.timestamp` has a different clock and unit on each platform. The buffer is camera
-        // memory, which scheduleOnRN copies before it returns.
-        const timestamp = Date.now();
-        scheduleOnRN(detectFrame, buffer, { timestamp, width, height, orientation, bytesPerRow });
-      } finally {
-        frame.dispose();
-      }
-    },
-    [detectFrame],
-  );
-
-  return useFrameOutput({
-    // Android's preview is 4:3, and boxes line up only when the frame has the same field of view.
-    targetResolution: CommonResolutions.FHD_4_3,
-    pixelFormat: 'yuv',
-    onFrame: handleFrame,
-    // Without a listener, VisionCamera warns about every late frame.
-    onFrameDropped: () => {},
-  });
-}
 
 /** Unlike `useCameraDevice`, this tells "still loading" from "there is none". */
 function useBackCamera({ onReady, onUnavailable, onError }) {
@@ -103,16 +42,20 @@ function useBackCamera({ onReady, onUnavailable, onError }) {
   return device;
 }
 
-/** The live view, cropped to fill `style`. @param {PeekCameraProps} props */
-export default function PeekCamera({ isActive, isTorchOn, onLayout, style, ...listeners }) {
-  const device = useBackCamera(listeners);
+function CameraSession({ device, isActive, isTorchOn, onLayout, style, ...listeners }) {
   const detectionOutput = useDetectionOutput(listeners);
   const [isRunning, setIsRunning] = useState(false);
-  if (!device) return null;
+  // A fatal error follows its stop event before React has rendered that.
+  const isRunningNow = useRef(false);
+
+  function updateRunning(value) {
+    isRunningNow.current = value;
+    setIsRunning(value);
+  }
 
   function handleError(error) {
     listeners.onError(error);
-    if (isActive && !isRunning) listeners.onUnavailable();
+    if (isActive && !isRunningNow.current) listeners.onUnavailable();
   }
 
   // Setting the torch of a closed camera fails.
@@ -128,11 +71,33 @@ export default function PeekCamera({ isActive, isTorchOn, onLayout, style, ...li
       implementationMode="compatible"
       resizeMode="cover"
       torchMode={canSetTorch ? torchMode : undefined}
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
+      onStarted={() => updateRunning(true)}
+      onStopped={() => updateRunning(false)}
       onError={handleError}
       onLayout={onLayout}
       style={style}
     />
   );
+}
+
+/** Returns how many times `isActive` has become true. */
+function useActivationCount(isActive) {
+  const [state, setState] = useState({ isActive: false, count: 0 });
+  if (state.isActive !== isActive) setState({ isActive, count: state.count + Number(isActive) });
+  return state.count;
+}
+
+/**
+ * The live view, cropped to fill `style`.
+ *
+ * On Android, VisionCamera and Capture's expo-camera share CameraX, and each unbinds the other when
+ * it mounts or unmounts. So every activation gets a new session, and deactivation only stops it.
+ *
+ * @param {PeekCameraProps} props
+ */
+export default function PeekCamera(props) {
+  const device = useBackCamera(props);
+  const activationCount = useActivationCount(props.isActive);
+  if (!device || activationCount === 0) return null;
+  return <CameraSession key={activationCount} device={device} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Camera, useFrameOutput, VisionCamera } from 'react-native-vision-camera';
 
 import PeekCamera from './PeekCamera';
@@ -109,6 +109,28 @@ test('reports a camera that fails to start', async () => {
   getCameraProps().onError(new Error('Camera is disabled'));
 
   expect(onUnavailable).toHaveBeenCalled();
+});
+
+test('reports a camera that stops with an error', async () => {
+  const { onUnavailable } = await renderCamera();
+  act(() => getCameraProps().onStarted());
+
+  act(() => {
+    getCameraProps().onStopped();
+    getCameraProps().onError(new Error('Camera has a fatal error'));
+  });
+
+  expect(onUnavailable).toHaveBeenCalled();
+});
+
+test('opens a new session when it becomes active again', async () => {
+  const listeners = await renderCamera();
+  const firstSession = screen.UNSAFE_getByType(Camera);
+  screen.rerender(<PeekCamera isActive={false} {...listeners} />);
+
+  screen.rerender(<PeekCamera isActive {...listeners} />);
+
+  expect(screen.UNSAFE_getByType(Camera) === firstSession).toBe(false);
 });
 
 test('sets the torch only once the camera runs', async () => {
