@@ -24,15 +24,15 @@ export default function DriveAccessNotice({ zoneId }) {
     <Card style={styles.card}>
       <SharedZoneRow zone={zone} />
       <View style={styles.action}>
-        <AppText variant="secondary" color="secondaryText">
-          {t('drive.access.message')}
-        </AppText>
         <DriveErrorBanner message={errorMessage} />
         <Button
           label={t('drive.access.pick')}
           isLoading={isRunning}
           onPress={() => runAction(() => connection.confirmZoneAccess({ zoneId }))}
         />
+        <AppText variant="secondary" color="secondaryText">
+          {t('drive.access.message')}
+        </AppText>
       </View>
     </Card>
   );

@@ -56,7 +56,11 @@ export default function DriveConnectionCard() {
             <DriveAccessNotice key={zoneId} zoneId={zoneId} />
           ))}
           <Card>
-            <ListRow icon="logo-google" title={t('drive.connected')} subtitle={emailAddress} />
+            <ListRow
+              icon="person-circle-outline"
+              title={t('drive.connected')}
+              subtitle={emailAddress}
+            />
             {joinRow}
             <ListRow
               isDanger

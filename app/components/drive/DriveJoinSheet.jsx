@@ -61,7 +61,7 @@ export default function DriveJoinSheet({ inviteUrl, onClose }) {
       )}
       <Card>
         <ListRow
-          icon="logo-google"
+          icon="person-circle-outline"
           title={t('drive.join.account.title')}
           subtitle={
             emailAddress
