@@ -20,6 +20,7 @@ defineScene('drive connection', { ...DRIVE, cloud: 'signedOut' }, async (scene) 
 
 defineScene('drive access', { ...DRIVE, role: 'editor', cloud: 'unconfirmed' }, async (scene) => {
   await openSettingsRow(scene, 'sync.title');
+  await scene.page.getByText(scene.t('drive.access.pick')).waitFor();
   await scene.capture('drive-access');
 });
 
