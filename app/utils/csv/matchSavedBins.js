@@ -51,7 +51,8 @@ const MATCH_RULES = [
   { getKey: getLabelKey, isSameBin: isEditedBin },
 ];
 
-const countMissingNames = ({ locationName, shelfName }) => !locationName + !shelfName;
+const countMissingNames = ({ locationName, shelfName }) =>
+  [locationName, shelfName].filter((name) => name === null).length;
 
 /**
  * Returns a Map from each FileBin that is already in the inventory to its SavedBin. An equal code
