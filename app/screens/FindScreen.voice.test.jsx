@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createFakeSpeech } from '../../test/fakes/createFakeSpeech';
 import { flushTasks, openTab, pressControl, renderApp } from '../../test/support/renderApp';
+import { translations } from '../locales/translations';
 
 const LOCATIONS = { Garage: { Floor: [{ items: ['Snow boots', 'Botas de nieve'] }] } };
 
@@ -45,6 +46,12 @@ test('listens in the app’s language', async () => {
   await openTab('Buscar');
   await pressControl('Buscar por voz');
   expect(services.speech.listenedLocales).toEqual(['es-ES']);
+});
+
+test('starts listening from the microphone on Peek', async () => {
+  const { services } = await renderApp({ locations: LOCATIONS });
+  await pressControl(translations.en.peek.findByVoice);
+  expect(services.speech.isListening()).toBe(true);
 });
 
 test('searches for the words heard before a failure', async () => {

@@ -31,7 +31,7 @@ defineScene('find longest', { scenario: 'longest' }, async (scene) => {
   await scene.capture('find-longest-overview');
   await typeQuery('cord');
   await scene.capture('find-longest-results');
-  await typeQuery('W'.repeat(100));
+  await typeQuery('M'.repeat(100));
   await scene.capture('find-longest-no-match');
 });
 

@@ -14,7 +14,7 @@ export default function NoMatchCard({ query, onAdd }) {
         <AppText role="heading" variant="heading">
           {t('find.noMatch.title')}
         </AppText>
-        <AppText variant="secondary" color="secondaryText">
+        <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
           {t('find.noMatch.message', { query })}
         </AppText>
       </View>

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
 import MicrophoneDrawing from './MicrophoneDrawing';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -24,11 +27,16 @@ export default function VoiceErrorState({ error, onRetry, onDownload, onType }) 
   };
   const code = error.code in actionsByCode ? error.code : 'SPEECH_FAILED';
   const action = actionsByCode[code];
+  const title = t(`voice.errorTitles.${code}`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <EmptyState
       drawing={<MicrophoneDrawing isOff={code !== 'NO_SPEECH'} />}
-      title={t(`voice.errorTitles.${code}`)}
+      title={title}
       message={t(`errors.${code}`)}
     >
       {action && <Button {...action} />}

@@ -37,11 +37,36 @@ async function mapInSlices(values, mapValue) {
   return results;
 }
 
+// An item keeps its identity until its bin changes, so a save costs only that bin's names.
+const nameKeysByItem = new WeakMap();
+const cachedAnswersByItem = new WeakMap();
+const singularizeWord = memoize(singularizeEnglish);
+const listForms = memoize((word) => [word, ...listSingulars(word), ...listPlurals(word)]);
+
+function getNameKey({ item }) {
+  if (!nameKeysByItem.has(item)) {
+    nameKeysByItem.set(item, splitWords(item.name).map(singularizeWord).join(' '));
+  }
+  return nameKeysByItem.get(item);
+}
+
+function getAnswer(paths, t) {
+  const inputs = [t, ...paths.flatMap(({ item, shelf, location }) => [item, shelf.name, location.name])];
+  const cached = cachedAnswersByItem.get(paths[0].item);
+  const isCurrent =
+    cached?.inputs.length === inputs.length &&
+    inputs.every((input, index) => input === cached.inputs[index]);
+  if (isCurrent) return cached.answer;
+
+  const texts = uniq(paths.flatMap(({ item }) => [item.name, item.brand ?? '']));
+  const keywords = uniq(splitWords(texts.join(' ')).flatMap((word) => listForms(word)));
+  const answer = { keywords, text: answerWhere(paths, t) };
+  cachedAnswersByItem.set(paths[0].item, { inputs, answer });
+  return answer;
+}
+
 async function groupByName(itemPaths) {
-  const singularizeWord = memoize(singularizeEnglish);
-  const keys = await mapInSlices(itemPaths, ({ item }) =>
-    splitWords(item.name).map(singularizeWord).join(' '),
-  );
+  const keys = await mapInSlices(itemPaths, getNameKey);
   const pathsByKey = new Map(keys.map((key) => [key, []]));
   keys.forEach((key, index) => pathsByKey.get(key).push(itemPaths[index]));
   return Array.from(pathsByKey.values());
@@ -53,18 +78,10 @@ async function groupByName(itemPaths) {
  * @returns {Promise<AnswerCatalog>}
  */
 export async function buildAnswerCatalog(itemPaths, t) {
-  const listForms = memoize((word) => [word, ...listSingulars(word), ...listPlurals(word)]);
-  const groups = await groupByName(itemPaths);
   const getName = (paths) => paths[0].item.name;
-
-  const answers = await mapInSlices(
-    sortBy(groups, (paths) => getName(paths).length),
-    (paths) => {
-      const texts = uniq(paths.flatMap(({ item }) => [item.name, item.brand ?? '']));
-      const keywords = uniq(splitWords(texts.join(' ')).flatMap(listForms));
-      return { keywords, text: answerWhere(paths, t) };
-    },
-  );
+  const groups = await groupByName(itemPaths);
+  const sortedGroups = sortBy(groups, (paths) => getName(paths).length);
+  const answers = await mapInSlices(sortedGroups, (paths) => getAnswer(paths, t));
 
   return {
     answers,

@@ -65,6 +65,14 @@ test('answers in Spanish, for a name in either number', async () => {
   );
 });
 
+test('words the answer again when the shelf of an unchanged item is renamed', async () => {
+  const { t } = createTranslator({ language: 'en', languageTag: 'en' });
+  const path = buildPath('Rope', 'B001');
+  await buildAnswerCatalog([path], t);
+  const { answers } = await buildAnswerCatalog([{ ...path, shelf: { name: 'Floor' } }], t);
+  expect(answers[0].text).toBe('Rope: In bin B001, Floor, Garage.');
+});
+
 test('stays within Siri’s phrase limit and still answers for every item', async () => {
   const paths = Array.from({ length: 400 }, (_, index) => buildPath(`Part ${index}`, 'B001'));
   const { t } = createTranslator({ language: 'en', languageTag: 'en' });
