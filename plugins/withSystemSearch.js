@@ -88,7 +88,9 @@ function quoteKeys(strings) {
 
 async function writeSiriStrings(config) {
   const { platformProjectRoot, projectName } = config.modRequest;
-  Object.keys(STRINGS_BY_LANGUAGE).forEach((language) => config.modResults.addKnownRegion(language));
+  Object.keys(STRINGS_BY_LANGUAGE).forEach((language) =>
+    config.modResults.addKnownRegion(language),
+  );
   for (const [fileName, section] of Object.entries(SECTION_BY_STRINGS_FILE)) {
     const localeEntries = Object.entries(STRINGS_BY_LANGUAGE).map(([language, strings]) => [
       language,

@@ -19,17 +19,23 @@ jest.mock('../../modules/speech-locales', () => ({ listOnDeviceLocales: async ()
 
 const { emit, start } = ExpoSpeechRecognitionModule;
 const speech = createSpeech();
-const listen = (onTranscript = () => {}) => speech.listen({ locale: 'en-US', hints: [], onTranscript });
+const listen = (onTranscript = () => {}) =>
+  speech.listen({ locale: 'en-US', hints: [], onTranscript });
 
 test('lists only the locales that iOS recognizes on the device', async () => {
-  expect(await speech.listLocales()).toEqual({ installedLocales: ['en-US'], downloadableLocales: [] });
+  expect(await speech.listLocales()).toEqual({
+    installedLocales: ['en-US'],
+    downloadableLocales: [],
+  });
 });
 
 test('requires on-device recognition', async () => {
   const listening = listen();
   emit('end');
   await listening;
-  expect(start).toHaveBeenLastCalledWith(expect.objectContaining({ requiresOnDeviceRecognition: true }));
+  expect(start).toHaveBeenLastCalledWith(
+    expect.objectContaining({ requiresOnDeviceRecognition: true }),
+  );
 });
 
 test('reports transcripts until the session ends', async () => {

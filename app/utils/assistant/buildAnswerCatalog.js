@@ -51,7 +51,10 @@ function getNameKey({ item }) {
 }
 
 function getAnswer(paths, t) {
-  const inputs = [t, ...paths.flatMap(({ item, shelf, location }) => [item, shelf.name, location.name])];
+  const inputs = [
+    t,
+    ...paths.flatMap(({ item, shelf, location }) => [item, shelf.name, location.name]),
+  ];
   const cached = cachedAnswersByItem.get(paths[0].item);
   const isCurrent =
     cached?.inputs.length === inputs.length &&
