@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-
 import { useTranslation } from '../../context/TranslationContext';
 import Button from '../Button';
-import styles from './LabelActions.styles';
+import ButtonRow from '../ButtonRow';
 
 export default function LabelActions({ pendingAction, printLabels, exportLabels, isDisabled }) {
   const { t } = useTranslation();
@@ -10,11 +8,10 @@ export default function LabelActions({ pendingAction, printLabels, exportLabels,
     label: t(`labelSheet.${action}`),
     isLoading: pendingAction === action,
     isDisabled: isDisabled || pendingAction !== null,
-    style: styles.button,
   });
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         {...getButtonProps('export')}
         icon="share-outline"
@@ -22,6 +19,6 @@ export default function LabelActions({ pendingAction, printLabels, exportLabels,
         onPress={exportLabels}
       />
       <Button {...getButtonProps('print')} icon="print" onPress={printLabels} />
-    </View>
+    </ButtonRow>
   );
 }

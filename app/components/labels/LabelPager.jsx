@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
-import { useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useTranslation } from '../../context/TranslationContext';
 import { sizes } from '../../theme';
@@ -8,29 +8,37 @@ import IconButton from '../IconButton';
 import LabelPage from './LabelPage';
 import styles from './LabelPager.styles';
 
-/** Swipes and steps through `pages` inside `size`. Mount it again when the width changes. */
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+/** Swipes and steps through `pages` inside `size`. Only the pages beside the current one are drawn. */
 export default function LabelPager({ pages, paper, hasCutLines, size, pageIndex, onPageChange }) {
   const { t } = useTranslation();
-  const listRef = useRef(null);
-  const [initialPageIndex] = useState(pageIndex);
+  const scrollViewRef = useRef(null);
   const { width, height } = size;
   const scale = Math.min((width - 2 * sizes.touchTarget) / paper.width, height / paper.height);
   const lastPageIndex = pages.length - 1;
 
+  function scrollToPage(index) {
+    scrollViewRef.current.scrollTo({ x: index * width, animated: false });
+  }
+
   function showPage(index) {
-    listRef.current.scrollToIndex({ index, animated: false });
+    scrollToPage(index);
     onPageChange(index);
   }
 
-  function handleScroll({ nativeEvent }) {
-    onPageChange(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastPageIndex));
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // A late event from before a resize has an offset in another page width.
+    if (Math.abs(layoutMeasurement.width - width) > 1) return;
+    onPageChange(clamp(Math.round(contentOffset.x / width), 0, lastPageIndex));
   }
 
-  function renderPage({ item: pageLabels, index }) {
+  function renderPage(pageLabels, index) {
+    if (Math.abs(index - pageIndex) > 1) return <View key={index} style={size} />;
     const codes = pageLabels.filter(Boolean).map((label) => label.code);
     const description = t('labelSheet.pageContents', { page: index + 1, codes: codes.join(', ') });
     return (
-      <View accessible role="img" aria-label={description} style={[styles.page, size]}>
+      <View key={index} accessible role="img" aria-label={description} style={[styles.page, size]}>
         <LabelPage pageLabels={pageLabels} paper={paper} hasCutLines={hasCutLines} scale={scale} />
       </View>
     );
@@ -38,20 +46,19 @@ export default function LabelPager({ pages, paper, hasCutLines, size, pageIndex,
 
   const arrowInset = (width - paper.width * scale) / 2 - sizes.touchTarget;
   return (
-    <View style={styles.pager}>
-      <FlatList
-        ref={listRef}
+    <View style={[styles.pager, size]}>
+      <ScrollView
+        key={width}
+        ref={scrollViewRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        data={pages}
-        renderItem={renderPage}
-        getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
-        initialScrollIndex={initialPageIndex}
-        initialNumToRender={1}
-        windowSize={3}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onContentSizeChange={() => scrollToPage(pageIndex)}
         onScroll={handleScroll}
-      />
+      >
+        {pages.map(renderPage)}
+      </ScrollView>
       {pages.length > 1 && (
         <View style={[styles.arrows, { paddingHorizontal: arrowInset }]}>
           <IconButton

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 export default StyleSheet.create({
-  pager: { position: 'absolute', inset: 0 },
+  // Sized by LabelPager: a scroll view that stretches clamps its offset and loses the page.
+  pager: { position: 'absolute', top: 0, left: 0 },
   page: { alignItems: 'center', justifyContent: 'center' },
   arrows: {
     position: 'absolute',

@@ -26,7 +26,6 @@ export default function LabelPreview({ sheet: { labels, paperSize, startIndex, h
       <View testID="label-preview" onLayout={handleLayout} style={styles.frame}>
         {size && (
           <LabelPager
-            key={`${size.width} ${pages.length}`}
             pages={pages}
             paper={PAPERS[paperSize]}
             hasCutLines={hasCutLines}

@@ -2,6 +2,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useTranslation } from '../../context/TranslationContext';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import NfcStatus from './NfcStatus';
 import Sheet from '../sheets/Sheet';
 
@@ -34,13 +35,13 @@ export default function NfcSessionSheet({
       return <Button label={t('common.cancel')} variant="secondary" onPress={onDismiss} />;
     if (error.code !== 'NFC_OFF') return <Button label={t('common.tryAgain')} onPress={retry} />;
     return (
-      <>
+      <ButtonRow>
+        <Button label={t('common.tryAgain')} variant="secondary" onPress={retry} />
         <Button
           label={t('common.openSettings')}
           onPress={() => nfc.openSettings().catch(showError)}
         />
-        <Button label={t('common.tryAgain')} variant="secondary" onPress={retry} />
-      </>
+      </ButtonRow>
     );
   }
 

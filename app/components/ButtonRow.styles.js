@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 
 export default StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: 12 },
+  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: 8 },
 });
