@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 
+import { useIncomingUrls } from './useIncomingUrls';
 import DriveJoinSheet from '../components/drive/DriveJoinSheet';
 import MessageSheet from '../components/sheets/MessageSheet';
 import { useServices } from '../context/ServicesContext';
@@ -9,7 +10,7 @@ import { isInviteUrl } from '../sync/drive/inviteLinks';
 
 /** Offers to join the household of a Drive invitation link, on cold and warm start. */
 export function useInviteLinks() {
-  const { cloudStore, linking, logger } = useServices();
+  const { cloudStore } = useServices();
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const isSheetOpen = useRef(false);
@@ -22,18 +23,10 @@ export function useInviteLinks() {
     });
   }
 
-  const handleUrl = useEffectEvent(async (url) => {
+  useIncomingUrls(async (url) => {
     if (!isInviteUrl(url) || isSheetOpen.current) return;
     isSheetOpen.current = true;
     await openInvitation(url);
     isSheetOpen.current = false;
   });
-
-  useEffect(() => {
-    linking.getInitialUrl().then(
-      (url) => handleUrl(url),
-      (error) => logger.warn('linking.getInitialUrl failed', error),
-    );
-    return linking.onUrl((url) => handleUrl(url));
-  }, [linking, logger]);
 }
