@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import CheckedOutRow from './CheckedOutRow';
 import FindList from './FindList';
 import styles from './FindOverview.styles';
+import FindState from './FindState';
 import { useSnapshot } from '../../context/InventoryContext';
 import { useTranslation } from '../../context/TranslationContext';
 import { useFindActions } from '../../hooks/useFindActions';
@@ -21,7 +22,6 @@ import Button from '../Button';
 import Card from '../Card';
 import CardSegment from '../CardSegment';
 import ToteDrawing from '../drawings/ToteDrawing';
-import EmptyState from '../EmptyState';
 import Icon from '../Icon';
 import LoadingState from '../LoadingState';
 import SectionHeader from '../SectionHeader';
@@ -31,7 +31,7 @@ function NoBinsState({ canAdd }) {
   const navigation = useNavigation();
   if (useIsLookingForBins()) return <LoadingState message={t('shelves.lookingForBins')} />;
   return (
-    <EmptyState
+    <FindState
       drawing={<ToteDrawing />}
       title={t('find.empty.title')}
       message={t(canAdd ? 'find.empty.message' : 'find.empty.viewerMessage')}
@@ -39,7 +39,7 @@ function NoBinsState({ canAdd }) {
       {canAdd && (
         <Button label={t('find.empty.action')} onPress={() => showTab(navigation, 'Shelves')} />
       )}
-    </EmptyState>
+    </FindState>
   );
 }
 

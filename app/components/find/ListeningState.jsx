@@ -10,7 +10,7 @@ import Animated, {
 import styles from './ListeningState.styles';
 import { useTranslation } from '../../context/TranslationContext';
 import Button from '../Button';
-import EmptyState from '../EmptyState';
+import FindState from './FindState';
 import Icon from '../Icon';
 
 const PULSE_DURATION_MS = 800;
@@ -39,7 +39,7 @@ function PulsingMicrophone() {
 export default function ListeningState({ state: { transcript }, onFinish, onCancel }) {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <FindState
       drawing={<PulsingMicrophone />}
       title={transcript || t('voice.listening')}
       message={t(transcript ? 'voice.privacy' : 'voice.example')}
@@ -49,6 +49,6 @@ export default function ListeningState({ state: { transcript }, onFinish, onCanc
       ) : (
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
       )}
-    </EmptyState>
+    </FindState>
   );
 }

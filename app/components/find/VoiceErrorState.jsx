@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useTranslation } from '../../context/TranslationContext';
 import Button from '../Button';
-import EmptyState from '../EmptyState';
+import FindState from './FindState';
 
 /** Says why voice search ended without a query. Typing is always offered. */
 export default function VoiceErrorState({ error, onRetry, onDownload, onType }) {
@@ -34,7 +34,7 @@ export default function VoiceErrorState({ error, onRetry, onDownload, onType }) 
   }, [title]);
 
   return (
-    <EmptyState
+    <FindState
       drawing={<MicrophoneDrawing isOff={code !== 'NO_SPEECH'} />}
       title={title}
       message={t(`errors.${code}`)}
@@ -45,6 +45,6 @@ export default function VoiceErrorState({ error, onRetry, onDownload, onType }) 
         label={t('voice.typeInstead')}
         onPress={onType}
       />
-    </EmptyState>
+    </FindState>
   );
 }
