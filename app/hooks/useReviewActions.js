@@ -48,6 +48,5 @@ export function useReviewActions(bin, editor) {
   }
   useAndroidBack(useIsFocused(), cancelReview);
 
-  const showCapture = () => navigation.replace('Capture', { binId: bin.id });
-  return { saveReview, cancelReview, showCapture };
+  return { saveReview, cancelReview };
 }

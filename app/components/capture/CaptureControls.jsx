@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import styles from './CaptureControls.styles';
 import PhotoSlots from './PhotoSlots';
 import ShutterBar from './ShutterBar';
+import TypeButton from './TypeButton';
 import { useTranslation } from '../../context/TranslationContext';
 import { MAX_PHOTOS_PER_CAPTURE } from '../../utils/records/limits';
 import AppText from '../AppText';
@@ -36,13 +37,7 @@ export default function CaptureControls({ camera, photos, onRemovePhoto, onDone 
         onPress={onDone}
       />
     ) : (
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('capture.type')}
-        isDisabled={camera.isBusy}
-        onPress={onDone}
-      />
+      <TypeButton camera={camera} onPress={onDone} />
     );
 
   return (

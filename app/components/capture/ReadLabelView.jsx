@@ -8,13 +8,13 @@ import CameraTips from './CameraTips';
 import LabelTextSheet from './LabelTextSheet';
 import styles from './ReadLabelView.styles';
 import ShutterBar from './ShutterBar';
+import TypeButton from './TypeButton';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useToast } from '../../context/ToastContext';
 import { useTranslation } from '../../context/TranslationContext';
 import { useStillCamera } from '../../hooks/useStillCamera';
 import { removePhotoFile } from '../../store/drafts/removePhotoFile';
-import Button from '../Button';
 
 const TIP_ICONS = { close: 'scan-outline', light: 'sunny-outline', letters: 'text-outline' };
 
@@ -52,15 +52,7 @@ export default function ReadLabelView({ bin }) {
   });
   const typeText = () => confirmText(undefined);
 
-  const typeButton = (
-    <Button
-      isCompact
-      variant="secondary"
-      label={t('capture.type')}
-      isDisabled={camera.isBusy}
-      onPress={typeText}
-    />
-  );
+  const typeButton = <TypeButton camera={camera} onPress={typeText} />;
   return (
     <CameraLayout
       header={

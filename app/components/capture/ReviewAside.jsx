@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import ReviewPhotos from './ReviewPhotos';
 import { useDraft } from '../../context/DraftContext';
+import { useLayout } from '../../context/LayoutContext';
 import PhotoGallery from '../photos/PhotoGallery';
 import PhotoPicker from '../photos/PhotoPicker';
 import Screen from '../Screen';
@@ -9,6 +11,14 @@ import Screen from '../Screen';
 export default function ReviewAside({ binId, fallback }) {
   const { photos } = useDraft(binId);
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const { kind } = useLayout();
+
+  if (kind === 'tabletop')
+    return (
+      <Screen>
+        <ReviewPhotos isGrid binId={binId} photos={photos} />
+      </Screen>
+    );
   if (photos.length === 0) return fallback;
 
   const index = Math.min(selectedIndex, photos.length - 1);

@@ -6,6 +6,7 @@ import ReviewBadge, { hasReviewBadge } from './ReviewBadge';
 import ReviewPhotos from './ReviewPhotos';
 import styles from './ReviewView.styles';
 import { useDraft } from '../../context/DraftContext';
+import { useLayout } from '../../context/LayoutContext';
 import { useTranslation } from '../../context/TranslationContext';
 import { useRecognitionNotice } from '../../hooks/useRecognitionNotice';
 import { isRowIncluded, useReviewActions } from '../../hooks/useReviewActions';
@@ -19,9 +20,11 @@ import SectionHeader from '../SectionHeader';
 export default function ReviewView({ bin }) {
   const { t } = useTranslation();
   const { photos } = useDraft(bin.id);
+  // The upper half is too short for the photos, so ReviewAside shows them on the lower one.
+  const isTabletop = useLayout().kind === 'tabletop';
   const editor = useReviewEditor(bin);
   const notice = useRecognitionNotice(photos);
-  const { saveReview, cancelReview, showCapture } = useReviewActions(bin, editor);
+  const { saveReview, cancelReview } = useReviewActions(bin, editor);
 
   const recognizedPhotoCount = photos.filter((photo) => photo.items.length > 0).length;
   const isRecognizing = photos.some((photo) => photo.status === 'pending');
@@ -46,7 +49,7 @@ export default function ReviewView({ bin }) {
   const listHeader = (
     <>
       <View style={styles.summary}>
-        <ReviewPhotos binId={bin.id} photos={photos} onAddPhoto={showCapture} />
+        {!isTabletop && <ReviewPhotos binId={bin.id} photos={photos} />}
         <RecognitionProgress photos={photos} />
         {notice && <RecognitionBanner binId={bin.id} notice={notice} photoCount={photos.length} />}
       </View>

@@ -73,25 +73,28 @@ export function createDraftStore({ reader, keyValueStore, photoStore, recognizer
     return photos.some((photo) => savedFileRefs.has(photo.fileRef));
   }
 
+  async function loadDrafts(drafts) {
+    const savedFileRefs = listRecordFileRefs(reader);
+    drafts.forEach((draft) => draftsByBinId.set(draft.binId, draft));
+    const obsoleteDrafts = drafts.filter((draft) => isObsolete(draft, savedFileRefs));
+    await Promise.all(obsoleteDrafts.map((draft) => removeDraft(draft.binId)));
+    changes.emit();
+  }
+
   const open = once(async () => {
     try {
-      const drafts = await readDrafts(keyValueStore);
-      if (drafts.length === 0) return true;
-
-      const savedFileRefs = listRecordFileRefs(reader);
-      drafts.forEach((draft) => draftsByBinId.set(draft.binId, draft));
-      const obsoleteDrafts = drafts.filter((draft) => isObsolete(draft, savedFileRefs));
-      await Promise.all(obsoleteDrafts.map((draft) => removeDraft(draft.binId)));
-      changes.emit();
-      return true;
+      const { drafts, errors } = await readDrafts(keyValueStore);
+      errors.forEach((error) => logger.warn('Reading a draft failed', error));
+      if (drafts.length > 0) await loadDrafts(drafts);
+      return errors.length === 0;
     } catch (error) {
-      logger.warn('Reading the drafts failed', error);
+      logger.warn('Listing the drafts failed', error);
       return false;
     }
   });
 
   return {
-    /** Call it once the inventory is ready. Resolves to whether the stored drafts were read. */
+    /** Call it once the inventory is ready. Resolves to whether every stored draft was read. */
     open,
     getDraft,
     subscribe: changes.subscribe,

@@ -99,6 +99,13 @@ test('drops the draft and the files of a bin that is no longer on the device', a
   expect(device.services.photoStore.listFileRefs()).toEqual([]);
 });
 
+test('reads the other drafts when one is malformed', async () => {
+  await device.addPhoto();
+  await device.services.keyValueStore.write('captureDraft:other', 'not a draft');
+
+  expect(getPhotos(await device.restartDraftStore())).toHaveLength(1);
+});
+
 test('keeps a draft in memory when it cannot be written', async () => {
   device.services.keyValueStore.write = () => Promise.reject(new Error('The disk is full'));
 

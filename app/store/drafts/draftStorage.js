@@ -1,3 +1,5 @@
+import partition from 'lodash/partition';
+
 const KEY_PREFIX = 'captureDraft:';
 
 /**
@@ -22,10 +24,20 @@ function failPendingPhoto(photo) {
   return { ...photo, status: 'failed', errorCode: 'RECOGNITION_INTERRUPTED' };
 }
 
+async function readDraft(keyValueStore, key) {
+  const draft = await keyValueStore.read(key);
+  return { ...draft, photos: draft.photos.map(failPendingPhoto) };
+}
+
+/** Resolves to `{ drafts, errors }`, so that one unreadable draft does not hide the others. */
 export async function readDrafts(keyValueStore) {
   const keys = (await keyValueStore.listKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-  const drafts = await Promise.all(keys.map((key) => keyValueStore.read(key)));
-  return drafts.map((draft) => ({ ...draft, photos: draft.photos.map(failPendingPhoto) }));
+  const results = await Promise.allSettled(keys.map((key) => readDraft(keyValueStore, key)));
+  const [fulfilled, rejected] = partition(results, { status: 'fulfilled' });
+  return {
+    drafts: fulfilled.map(({ value }) => value),
+    errors: rejected.map(({ reason }) => reason),
+  };
 }
 
 /** A null `draft` removes the bin's stored draft. */
