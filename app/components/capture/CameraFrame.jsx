@@ -9,16 +9,9 @@ import StatusPill from '../StatusPill';
 
 /**
  * The rounded viewfinder of a `camera` from useStillCamera, with a `notice` and `children` over it.
- * Without a camera it explains why, and offers to type.
+ * Without a camera it explains why.
  */
-export default function CameraFrame({
-  camera,
-  notice,
-  accessMessage,
-  typeLabel,
-  onType,
-  children,
-}) {
+export default function CameraFrame({ camera, notice, accessMessage, children }) {
   const { CaptureCamera } = useServices().camera;
   const { t } = useTranslation();
   const { blockedReason } = camera;
@@ -32,7 +25,6 @@ export default function CameraFrame({
         onRequestPermission={camera.requestPermission}
       >
         {isUnavailable && <Button label={t('common.tryAgain')} onPress={camera.restartCamera} />}
-        <Button variant="secondary" label={typeLabel} onPress={onType} />
       </CameraAccessState>
     );
   }

@@ -11,7 +11,7 @@ import Screen from '../Screen';
  */
 export default function CameraLayout({ header, viewfinder, details, controls }) {
   const isSingle = useLayout().kind === 'single';
-  const footer = controls && <View style={styles.controls}>{controls}</View>;
+  const footer = <View style={styles.controls}>{controls}</View>;
 
   return (
     <SplitPanes

@@ -12,6 +12,7 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useStillCamera } from '../../hooks/useStillCamera';
 import { MAX_PHOTOS_PER_CAPTURE } from '../../utils/records/limits';
+import Button from '../Button';
 import MenuSheet from '../sheets/MenuSheet';
 
 function getNoticeKey(photoCount) {
@@ -57,7 +58,7 @@ export default function CaptureView({ bin }) {
   }
   useAndroidBack(useIsFocused(), closeCapture);
 
-  const hasControls = !camera.blockedReason;
+  const reviewLabel = t(photos.length > 0 ? 'capture.reviewPhotos' : 'capture.typeItems');
   return (
     <CameraLayout
       header={
@@ -68,13 +69,13 @@ export default function CaptureView({ bin }) {
           camera={camera}
           notice={t(getNoticeKey(photos.length))}
           accessMessage={t('capture.accessMessage')}
-          typeLabel={t(photos.length > 0 ? 'capture.reviewPhotos' : 'capture.typeItems')}
-          onType={showReview}
         />
       }
       details={<FoundItems photos={photos} />}
       controls={
-        hasControls && (
+        camera.blockedReason ? (
+          <Button variant="secondary" label={reviewLabel} onPress={showReview} />
+        ) : (
           <CaptureControls
             camera={camera}
             photos={photos}

@@ -15,6 +15,7 @@ import { useToast } from '../../context/ToastContext';
 import { useTranslation } from '../../context/TranslationContext';
 import { useStillCamera } from '../../hooks/useStillCamera';
 import { removePhotoFile } from '../../store/drafts/removePhotoFile';
+import Button from '../Button';
 
 const TIP_ICONS = { close: 'scan-outline', light: 'sunny-outline', letters: 'text-outline' };
 
@@ -68,8 +69,6 @@ export default function ReadLabelView({ bin }) {
           camera={camera}
           notice={t(camera.isBusy ? 'readLabel.reading' : 'readLabel.aim')}
           accessMessage={t('readLabel.accessMessage')}
-          typeLabel={t('readLabel.typeLabel')}
-          onType={typeText}
         >
           <View style={styles.targetArea}>
             <View style={styles.target} />
@@ -77,7 +76,13 @@ export default function ReadLabelView({ bin }) {
         </CameraFrame>
       }
       details={<CameraTips scope="readLabel.tips" iconsByKey={TIP_ICONS} />}
-      controls={!camera.blockedReason && <ShutterBar camera={camera} right={typeButton} />}
+      controls={
+        camera.blockedReason ? (
+          <Button variant="secondary" label={t('readLabel.typeLabel')} onPress={typeText} />
+        ) : (
+          <ShutterBar camera={camera} right={typeButton} />
+        )
+      }
     />
   );
 }
