@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useIsForeground } from './useAppState';
+import { useIncomingUrls } from './useIncomingUrls';
 import { useOpenBinLink } from './useOpenBinLink';
 import { useSnapshot } from '../context/InventoryContext';
 import { useServices } from '../context/ServicesContext';
@@ -42,21 +43,11 @@ function useOpenedEntries() {
 }
 
 function useFindLinks() {
-  const { linking, logger } = useServices();
   const navigation = useNavigation();
-
-  const handleUrl = useEffectEvent((url) => {
+  useIncomingUrls((url) => {
     const link = parseFindLink(url);
     if (link) showFind(navigation, { query: extractItemQuery(link.query) });
   });
-
-  useEffect(() => {
-    linking.getInitialUrl().then(
-      (url) => handleUrl(url),
-      (error) => logger.warn('Reading the initial Find link failed', error),
-    );
-    return linking.onUrl((url) => handleUrl(url));
-  }, [linking, logger]);
 }
 
 /** Publishes the inventory to the system's search and assistant, and opens what they link to. */
