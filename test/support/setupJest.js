@@ -1,7 +1,9 @@
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Jest's views have no native tag, which Reanimated warns about. Playwright fails on any warning.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10000 });
 
 // The app runs on real timers, so the navigator and closing sheets update state between the steps
@@ -33,8 +35,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
   };
 });
-
-// Jest's ScrollView has no native tag for the drag list's auto-scroll to observe.
-jest.mock('react-native-reanimated/src/hook/useScrollOffset', () => ({
-  useScrollOffset: (_scrollViewRef, offset) => offset,
-}));
