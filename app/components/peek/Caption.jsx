@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import styles, { STEM_INSET } from './Caption.styles';
@@ -46,6 +47,8 @@ export default function Caption({ label, isGuiding, onOpenBins, ...tracking }) {
   const isMatch = isGuiding && content.isMatch;
   const restingOpacity = isGuiding && !isMatch ? DIMMED_OPACITY : 1;
   const fadeStyle = useFadeStyle(isFading ? 0 : restingOpacity);
+  // A chip is lower than a touch target, so its touch area extends past it.
+  const touchMargin = Math.max(0, (sizes.touchTarget - size.height) / 2);
 
   const { binIds, lines, entryCount } = content;
   const title =
@@ -71,11 +74,17 @@ export default function Caption({ label, isGuiding, onOpenBins, ...tracking }) {
       <Touchable
         aria-label={`${title}. ${spokenLines.join(', ') || emptyText}`}
         aria-selected={isMatch}
-        hitSlop={Math.max(0, (sizes.touchTarget - size.height) / 2)}
         onPress={() => onOpenBins(binIds, { title, subtitle: t('peek.caption.chooseBin') })}
-        style={[styles.card, styles[placement.size], isMatch && styles.matchCard]}
+        style={[styles.touchArea, { marginVertical: -touchMargin, paddingVertical: touchMargin }]}
       >
-        <CaptionBody content={content} size={placement.size} title={title} emptyText={emptyText} />
+        <View style={[styles.card, styles[placement.size], isMatch && styles.matchCard]}>
+          <CaptionBody
+            content={content}
+            size={placement.size}
+            title={title}
+            emptyText={emptyText}
+          />
+        </View>
       </Touchable>
     </Animated.View>
   );

@@ -13,6 +13,7 @@ export const STEM_INSET = radii.card;
 
 export default StyleSheet.create({
   caption: { position: 'absolute', top: 0, left: 0 },
+  touchArea: { flex: 1 },
   card: {
     flex: 1,
     justifyContent: 'center',

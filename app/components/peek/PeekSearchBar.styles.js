@@ -13,7 +13,7 @@ export default StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.overlay,
   },
-  search: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: 16 },
+  search: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 9, paddingLeft: 14 },
   placeholder: { flex: 1, opacity: 0.75 },
-  microphone: { width: sizes.button, alignItems: 'center', justifyContent: 'center' },
+  microphone: { width: sizes.touchTarget + 4, alignItems: 'center', justifyContent: 'center' },
 });

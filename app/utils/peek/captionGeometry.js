@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import { clampStart } from './boxes';
 
 /** In points, at the default text size. The caption's styles are built from these. */
@@ -9,6 +11,7 @@ export const CAPTION_METRICS = {
   lineWidth: 124,
   chipHeight: 27,
   chipPadding: 22,
+  minChipWidth: 44,
   chipCharacterWidth: 10,
   stemLength: 15,
 };
@@ -19,11 +22,11 @@ const MAX_WIDTH_RATIO = 0.42;
 /** Returns the width and height of a caption at each of its three sizes. */
 export function getCaptionDimensions({ label, lines }, { fontScale, viewWidth }) {
   const { paddingVertical, headerHeight, lineHeight, fullWidth, lineWidth } = CAPTION_METRICS;
-  const { chipHeight, chipPadding, chipCharacterWidth } = CAPTION_METRICS;
+  const { chipHeight, chipPadding, chipCharacterWidth, minChipWidth } = CAPTION_METRICS;
   const scale = Math.min(Math.max(fontScale, 1), MAX_CAPTION_FONT_SCALE);
   const getHeight = (lineCount) =>
     2 * paddingVertical + (headerHeight + lineHeight * lineCount) * scale;
-  const chipWidth = Math.min(lineWidth, chipPadding + label.length * chipCharacterWidth);
+  const chipWidth = clamp(chipPadding + label.length * chipCharacterWidth, minChipWidth, lineWidth);
 
   return {
     // A caption without items has one line that says so.
