@@ -49,6 +49,14 @@ test('offers a viewer no new shelf and no new bin', async () => {
   expect(screen.queryByRole('button', { name: /New bin|Shelf options/ })).toBeNull();
 });
 
+test.each([
+  ['editor', 1],
+  ['viewer', 0],
+])('shows the role %s %i Capture buttons on Peek', async (role, expectedCount) => {
+  await renderSyncedApp({ role });
+  expect(screen.queryAllByRole('button', { name: 'Photograph a bin' })).toHaveLength(expectedCount);
+});
+
 test("rejects a viewer's forced write in the local commands", async () => {
   const { member } = await openHousehold('viewer');
   await expect(addItem(member, 'Drill')).rejects.toMatchObject({ code: 'READ_ONLY' });
