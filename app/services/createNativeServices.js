@@ -54,7 +54,7 @@ export function createNativeServices() {
     printer: createPrinter(),
     recognizer: createRecognizer(),
     shareSheet: createShareSheet(),
-    speech: createSpeech(),
+    speech: createSpeech(baseServices),
     splashScreen: createSplashScreen(),
     systemSearch: createSystemSearch(),
   };
