@@ -18,7 +18,7 @@ function readNativeSource(directory, platform) {
     .join('\n');
 }
 
-const targets = listLocalModules().flatMap(({ name, directory, config }) =>
+const localTargets = listLocalModules().flatMap(({ name, directory, config }) =>
   config.platforms.map((platform) => ({
     name,
     platform,
@@ -28,35 +28,47 @@ const targets = listLocalModules().flatMap(({ name, directory, config }) =>
   })),
 );
 
-describe.each(targets)('$name on $platform', ({ classNames, javaScript, nativeSource }) => {
-  const calledNames = listMatches(javaScript, /nativeModule\??\.(\w+)\(/g);
+// An inline module compiles into the app target, so it has no config and no index.js.
+const assistantTarget = {
+  name: 'ios-app-target',
+  platform: 'apple',
+  classNames: ['AssistantModule'],
+  javaScript: readFileSync(path.join(__dirname, '../app/services/assistant.js'), 'utf8'),
+  nativeSource: readFileSync(path.join(__dirname, 'ios-app-target/AssistantModule.swift'), 'utf8'),
+};
 
-  test('defines the classes that its config lists', () => {
-    const definedNames = listMatches(nativeSource, /class (\w+)\s*:\s*Module/g);
-    expect(definedNames).toEqual(classNames.map((className) => className.split('.').at(-1)));
-  });
+describe.each([...localTargets, assistantTarget])(
+  '$name on $platform',
+  ({ classNames, javaScript, nativeSource }) => {
+    const calledNames = listMatches(javaScript, /nativeModule\??\.(\w+)\(/g);
 
-  test('has the name that JavaScript requires', () => {
-    expect(listMatches(nativeSource, /^\s*Name\("(\w+)"\)/gm)).toEqual(
-      listMatches(javaScript, /NativeModule\('(\w+)'\)/g),
-    );
-  });
+    test('defines the classes that its config lists', () => {
+      const definedNames = listMatches(nativeSource, /class (\w+)\s*:\s*Module/g);
+      expect(definedNames).toEqual(classNames.map((className) => className.split('.').at(-1)));
+    });
 
-  test('defines every function that JavaScript calls', () => {
-    const definedNames = [
-      'addListener',
-      ...listMatches(nativeSource, /Function(?:<.+>)?\("(\w+)"\)/g),
-    ];
-    expect(calledNames).not.toEqual([]);
-    expect(calledNames.filter((name) => !definedNames.includes(name))).toEqual([]);
-  });
+    test('has the name that JavaScript requires', () => {
+      expect(listMatches(nativeSource, /^\s*Name\("(\w+)"\)/gm)).toEqual(
+        listMatches(javaScript, /NativeModule\('(\w+)'\)/g),
+      );
+    });
 
-  test('declares every event that JavaScript listens to', () => {
-    const declaredNames = listMatches(
-      listMatches(nativeSource, /\bEvents\(([^)]*)\)/g).join(),
-      /"(\w+)"/g,
-    );
-    const listenedNames = listMatches(javaScript, /addListener\(\s*'(\w+)'/g);
-    expect(listenedNames.filter((name) => !declaredNames.includes(name))).toEqual([]);
-  });
-});
+    test('defines every function that JavaScript calls', () => {
+      const definedNames = [
+        'addListener',
+        ...listMatches(nativeSource, /Function(?:<.+>)?\("(\w+)"\)/g),
+      ];
+      expect(calledNames).not.toEqual([]);
+      expect(calledNames.filter((name) => !definedNames.includes(name))).toEqual([]);
+    });
+
+    test('declares every event that JavaScript listens to', () => {
+      const declaredNames = listMatches(
+        listMatches(nativeSource, /\bEvents\(([^)]*)\)/g).join(),
+        /"(\w+)"/g,
+      );
+      const listenedNames = listMatches(javaScript, /addListener\(\s*'(\w+)'/g);
+      expect(listenedNames.filter((name) => !declaredNames.includes(name))).toEqual([]);
+    });
+  },
+);

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import styles from './BinContents.styles';
-import BinHero, { getHeroHeight } from './BinHero';
+import BinLayout from './BinLayout';
+import Button from '../Button';
+import SectionHeader from '../SectionHeader';
 import BinSummary from './BinSummary';
-import BinTopBar from './BinTopBar';
 import EmptyBinCard from './EmptyBinCard';
 import { useSnapshot } from '../../context/InventoryContext';
 import { useTranslation } from '../../context/TranslationContext';
 import { useBinMenu } from '../../hooks/useBinMenu';
 import { useItemActions } from '../../hooks/useItemActions';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useSelection } from '../../hooks/useSelection';
 import { selectCanEdit } from '../../store/selectors';
 import CardSegment from '../CardSegment';
@@ -22,13 +20,9 @@ import Screen from '../Screen';
 import SelectionActions from '../selection/SelectionActions';
 import SelectionHeader from '../selection/SelectionHeader';
 
-/** How far before the hero has scrolled away the top bar turns solid. */
-const SOLID_BAR_LEAD = 110;
-
 export default function BinContents({ bin, isPane, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const canEdit = selectCanEdit(useSnapshot(), bin.zoneId);
   const selection = useSelection(bin.items);
   const itemActions = useItemActions(bin);
@@ -37,9 +31,6 @@ export default function BinContents({ bin, isPane, onClose }) {
     onSelectItems: selection.startSelection,
     onDeleted: onClose,
   });
-  const [size, handleLayout] = useMeasuredSize();
-  const [isScrolled, setIsScrolled] = useState(false);
-  const heroHeight = getHeroHeight({ bin, paneSize: size, topInset: insets.top });
   const editItems = () => navigation.navigate('EditItems', { binId: bin.id });
 
   function renderItem({ item, index }) {
@@ -81,30 +72,26 @@ export default function BinContents({ bin, isPane, onClose }) {
     );
   }
 
-  return (
-    <View onLayout={handleLayout} style={styles.container}>
-      <FlashList
-        {...listProps}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > heroHeight - insets.top - SOLID_BAR_LEAD)
-        }
-        contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
-        ListHeaderComponent={
-          <>
-            <BinHero bin={bin} height={heroHeight} />
-            <BinSummary bin={bin} canEdit={canEdit} onEditItems={editItems} />
-          </>
-        }
-        ListEmptyComponent={<EmptyBinCard onAddItems={canEdit ? editItems : undefined} />}
-      />
-      <BinTopBar
-        bin={bin}
-        isSolid={isScrolled}
-        isPane={isPane}
-        onClose={onClose}
-        onOpenMenu={canEdit ? openBinMenu : undefined}
-      />
+  const itemsHeader = (
+    <View style={styles.margins}>
+      <SectionHeader title={t('common.itemCount', { count: bin.itemCount })}>
+        {canEdit && bin.itemCount > 0 && (
+          <Button isCompact variant="plain" label={t('bin.editItems')} onPress={editItems} />
+        )}
+      </SectionHeader>
     </View>
+  );
+
+  return (
+    <BinLayout
+      bin={bin}
+      summary={<BinSummary bin={bin} canEdit={canEdit} />}
+      itemsHeader={itemsHeader}
+      listProps={{
+        ...listProps,
+        ListEmptyComponent: <EmptyBinCard onAddItems={canEdit ? editItems : undefined} />,
+      }}
+      topBarProps={{ isPane, onClose, onOpenMenu: canEdit ? openBinMenu : undefined }}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, sizes } from '../../theme';
+import { sizes } from '../../theme';
 
 export default StyleSheet.create({
-  container: { flex: 1, backgroundColor: colors.background },
   margins: { paddingHorizontal: sizes.screenMargin },
 });

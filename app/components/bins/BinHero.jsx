@@ -8,14 +8,15 @@ import { colors } from '../../theme';
 import BinPhotoPager from '../photos/BinPhotoPager';
 
 const MIN_HEIGHT = 130;
-const PHOTO_HEIGHT = 270;
+const PHOTO_ASPECT_RATIO = 1.45;
 const DRAWING_HEIGHT = 190;
-const MAX_PANE_HEIGHT_RATIO = 0.33;
+const MAX_PANE_HEIGHT_RATIO = 0.38;
 
 export function getHeroHeight({ bin, paneSize, topInset }) {
-  const fullHeight = bin.photos.length > 0 ? PHOTO_HEIGHT : DRAWING_HEIGHT;
-  const availableHeight = paneSize ? paneSize.height * MAX_PANE_HEIGHT_RATIO : fullHeight;
-  return topInset + clamp(availableHeight, MIN_HEIGHT, fullHeight);
+  const fullHeight = bin.photos.length > 0 ? paneSize.width / PHOTO_ASPECT_RATIO : DRAWING_HEIGHT;
+  return (
+    topInset + Math.round(clamp(paneSize.height * MAX_PANE_HEIGHT_RATIO, MIN_HEIGHT, fullHeight))
+  );
 }
 
 export default function BinHero({ bin, height }) {

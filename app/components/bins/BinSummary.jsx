@@ -12,11 +12,10 @@ import Button from '../Button';
 import styles from './BinSummary.styles';
 import DuplicateCodeBanner from './DuplicateCodeBanner';
 import DraftBanner from '../capture/DraftBanner';
-import SectionHeader from '../SectionHeader';
 import ZoneBadge from '../shelves/ZoneBadge';
 
 /** What Bin Detail shows between the photo and the items. */
-export default function BinSummary({ bin, canEdit, onEditItems }) {
+export default function BinSummary({ bin, canEdit }) {
   const { t, formatDateTime } = useTranslation();
   const navigation = useNavigation();
   const snapshot = useSnapshot();
@@ -38,31 +37,24 @@ export default function BinSummary({ bin, canEdit, onEditItems }) {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.blocks}>
-        <View style={styles.texts}>
-          <AppText variant="row">
-            {selectBinPathText(snapshot, snapshot.binsById.get(bin.id))}
+      <View style={styles.texts}>
+        <AppText variant="row">
+          {selectBinPathText(snapshot, snapshot.binsById.get(bin.id))}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="secondary" color="secondaryText">
+            {t('bin.updated', { time: formatDateTime(bin.updatedAt) })}
           </AppText>
-          <View style={styles.details}>
-            <AppText variant="secondary" color="secondaryText">
-              {t('bin.updated', { time: formatDateTime(bin.updatedAt) })}
-            </AppText>
-            <ZoneBadge zoneId={bin.zoneId} />
-          </View>
+          <ZoneBadge zoneId={bin.zoneId} />
         </View>
-        {canEdit ? (
-          <ActionTiles actions={actions} />
-        ) : (
-          <Button icon="navigate" label={t('common.guideMe')} onPress={guideToBin} />
-        )}
-        {canEdit && <DraftBanner binId={bin.id} />}
-        {canEdit && selectHasDuplicateCode(snapshot, bin) && <DuplicateCodeBanner bin={bin} />}
       </View>
-      <SectionHeader title={t('common.itemCount', { count: bin.itemCount })}>
-        {canEdit && bin.itemCount > 0 && (
-          <Button isCompact variant="plain" label={t('bin.editItems')} onPress={onEditItems} />
-        )}
-      </SectionHeader>
+      {canEdit ? (
+        <ActionTiles actions={actions} />
+      ) : (
+        <Button icon="navigate" label={t('common.guideMe')} onPress={guideToBin} />
+      )}
+      {canEdit && <DraftBanner binId={bin.id} />}
+      {canEdit && selectHasDuplicateCode(snapshot, bin) && <DuplicateCodeBanner bin={bin} />}
     </View>
   );
 }

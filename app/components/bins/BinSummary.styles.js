@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 
 export default StyleSheet.create({
-  summary: { paddingHorizontal: sizes.screenMargin, paddingTop: 10 },
-  blocks: { gap: 14 },
+  summary: { gap: 14, paddingHorizontal: sizes.screenMargin, paddingTop: 10 },
   texts: { gap: 2 },
   details: {
     flexDirection: 'row',

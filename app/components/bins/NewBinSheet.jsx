@@ -5,6 +5,7 @@ import { useTranslation } from '../../context/TranslationContext';
 import { useAliasPrompt } from '../../hooks/useAliasPrompt';
 import AppText from '../AppText';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import BinChip from './BinChip';
@@ -22,15 +23,14 @@ export default function NewBinSheet({ binId, isInPicker = false, onClose }) {
   if (!bin) return <Sheet title={t('bin.removed')} onDismiss={onClose} />;
 
   const nextSteps = (
-    <View style={styles.nextSteps}>
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('newBin.typeItems')}
         onPress={() => onClose('EditItems')}
-        style={styles.step}
       />
-      <Button label={t('bin.addPhotos')} onPress={() => onClose('Capture')} style={styles.step} />
-    </View>
+      <Button label={t('bin.addPhotos')} onPress={() => onClose('Capture')} />
+    </ButtonRow>
   );
 
   return (
