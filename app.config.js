@@ -30,7 +30,11 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Never requested. react-native-share links the API, so App Store Connect requires the text.
+      NSPhotoLibraryUsageDescription: englishPermissionTexts.NSPhotoLibraryUsageDescription,
+    },
     // React Native and the Expo modules call these APIs.
     privacyManifests: {
       NSPrivacyTracking: false,

@@ -35,11 +35,12 @@ describe('the iOS project', () => {
     );
   });
 
-  test('describes only the camera, microphone, speech and NFC', () => {
+  test('describes only the APIs that the app links', () => {
     assert.deepEqual([...usageKeys].sort(), [
       'NFCReaderUsageDescription',
       'NSCameraUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryUsageDescription',
       'NSSpeechRecognitionUsageDescription',
     ]);
   });
