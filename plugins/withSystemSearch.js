@@ -1,6 +1,5 @@
 const {
   AndroidConfig,
-  IOSConfig,
   withAndroidManifest,
   withDangerousMod,
   withXcodeProject,
@@ -17,6 +16,7 @@ const SECTION_BY_STRINGS_FILE = {
   'AppShortcuts.strings': 'siriPhrases',
   'Assistant.strings': 'siriTexts',
 };
+const SUPPORTING_GROUP_NAME = 'Supporting';
 const VALUES_DIRECTORY_BY_LANGUAGE = { en: 'values', es: 'values-b+es' };
 const SHORTCUTS_METADATA_NAME = 'android.app.shortcuts';
 
@@ -81,28 +81,50 @@ function referenceShortcuts(config) {
   return config;
 }
 
-/** writeStringsFile quotes only the values, and these keys are sentences. */
-function quoteKeys(strings) {
-  return Object.fromEntries(Object.entries(strings).map(([key, value]) => [`"${key}"`, value]));
+function formatStringsFile(strings) {
+  return Object.entries(strings)
+    .map(([key, value]) => `${JSON.stringify(key)} = ${JSON.stringify(value)};\n`)
+    .join('');
+}
+
+/**
+ * Xcode trains Siri on the phrases only when the target has exactly one AppShortcuts.strings
+ * resource. A variant group is one resource; Expo's writeStringsFile adds one for each language.
+ */
+function addVariantGroup(project, fileName) {
+  if (project.findPBXVariantGroupKey({ name: fileName })) return;
+
+  const groupKey = project.pbxCreateVariantGroup(fileName);
+  project.addToPbxGroup(groupKey, project.findPBXGroupKey({ name: SUPPORTING_GROUP_NAME }));
+  for (const language of Object.keys(STRINGS_BY_LANGUAGE)) {
+    project.addKnownRegion(language);
+    const { fileRef } = project.addFile(`${language}.lproj/${fileName}`, groupKey);
+    project.pbxFileReferenceSection()[fileRef].name = language;
+  }
+
+  const buildFile = {
+    uuid: project.generateUuid(),
+    fileRef: groupKey,
+    basename: fileName,
+    group: 'Resources',
+  };
+  project.addToPbxBuildFileSection(buildFile);
+  project.addToPbxResourcesBuildPhase(buildFile);
 }
 
 async function writeSiriStrings(config) {
   const { platformProjectRoot, projectName } = config.modRequest;
-  Object.keys(STRINGS_BY_LANGUAGE).forEach((language) =>
-    config.modResults.addKnownRegion(language),
-  );
+  const supportingDirectory = path.join(platformProjectRoot, projectName, SUPPORTING_GROUP_NAME);
   for (const [fileName, section] of Object.entries(SECTION_BY_STRINGS_FILE)) {
-    const localeEntries = Object.entries(STRINGS_BY_LANGUAGE).map(([language, strings]) => [
-      language,
-      quoteKeys(strings[section]),
-    ]);
-    config.modResults = await IOSConfig.Locales.writeStringsFile({
-      localesMap: Object.fromEntries(localeEntries),
-      supportingDirectory: path.join(platformProjectRoot, projectName, 'Supporting'),
-      fileName,
-      projectName,
-      project: config.modResults,
-    });
+    for (const [language, strings] of Object.entries(STRINGS_BY_LANGUAGE)) {
+      const languageDirectory = path.join(supportingDirectory, `${language}.lproj`);
+      await fs.mkdir(languageDirectory, { recursive: true });
+      await fs.writeFile(
+        path.join(languageDirectory, fileName),
+        formatStringsFile(strings[section]),
+      );
+    }
+    addVariantGroup(config.modResults, fileName);
   }
   return config;
 }

@@ -1,5 +1,5 @@
 /** @jest-environment node */
-const { XML } = require('expo/config-plugins');
+const { IOSConfig, XML } = require('expo/config-plugins');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
@@ -52,6 +52,82 @@ describe('on Android', () => {
     await config.mods.android.manifest({ modResults, modRequest: {} });
     await config.mods.android.manifest({ modResults, modRequest: {} });
     expect(activity['meta-data'].map(({ $ }) => $['android:resource'])).toEqual(['@xml/shortcuts']);
+  });
+});
+
+describe('on iOS', () => {
+  const EMPTY_XCODE_PROJECT = `{
+    objects = {
+/* Begin PBXBuildFile section */
+      A1 = { isa = PBXBuildFile; };
+/* End PBXBuildFile section */
+/* Begin PBXFileReference section */
+      A2 = { isa = PBXFileReference; };
+/* End PBXFileReference section */
+/* Begin PBXGroup section */
+      A3 = { isa = PBXGroup; children = (); name = Supporting; };
+/* End PBXGroup section */
+/* Begin PBXProject section */
+      A4 = { isa = PBXProject; };
+/* End PBXProject section */
+/* Begin PBXResourcesBuildPhase section */
+      A5 /* Resources */ = { isa = PBXResourcesBuildPhase; files = (); };
+/* End PBXResourcesBuildPhase section */
+    };
+  }
+`;
+  let projectDirectory;
+  let project;
+
+  const runMod = () =>
+    config.mods.ios.xcodeproj({
+      modResults: project,
+      modRequest: {
+        platformProjectRoot: path.join(projectDirectory, 'ios'),
+        projectName: 'Lidless',
+      },
+    });
+  const listResources = () =>
+    project.pbxResourcesBuildPhaseObj().files.map(({ comment }) => comment);
+
+  beforeEach(async () => {
+    projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'lidless-'));
+    const xcodeDirectory = path.join(projectDirectory, 'ios/Lidless.xcodeproj');
+    fs.mkdirSync(xcodeDirectory, { recursive: true });
+    fs.writeFileSync(path.join(xcodeDirectory, 'project.pbxproj'), EMPTY_XCODE_PROJECT);
+    project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+    await runMod();
+  });
+  afterEach(() => fs.rmSync(projectDirectory, { recursive: true }));
+
+  test('adds each strings file as one resource', () => {
+    expect(listResources()).toEqual([
+      'AppShortcuts.strings in Resources',
+      'Assistant.strings in Resources',
+    ]);
+  });
+
+  test('lists each language in the variant group', () => {
+    const groupKey = project.findPBXVariantGroupKey({ name: 'AppShortcuts.strings' });
+    const { children } = project.getPBXVariantGroupByKey(groupKey);
+    const files = children.map(({ value }) => project.pbxFileReferenceSection()[value]);
+    expect(files).toMatchObject([
+      { name: 'en', path: '"en.lproj/AppShortcuts.strings"' },
+      { name: 'es', path: '"es.lproj/AppShortcuts.strings"' },
+    ]);
+  });
+
+  test('adds no resource when prebuild runs twice', async () => {
+    await runMod();
+    expect(listResources()).toHaveLength(2);
+  });
+
+  test('quotes the key and the value of a translation', () => {
+    const filePath = path.join(
+      projectDirectory,
+      'ios/Lidless/Supporting/es.lproj/Assistant.strings',
+    );
+    expect(fs.readFileSync(filePath, 'utf8')).toContain('"Find an item" = "Buscar un objeto";');
   });
 });
 
