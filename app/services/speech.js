@@ -44,14 +44,14 @@ async function listLocales() {
 }
 
 /** iOS keeps other apps' audio paused for as long as the recording session is active. */
-function releaseAudioSession() {
+function releaseAudioSession(logger) {
   if (Platform.OS !== 'ios') return;
   try {
     ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
       notifyOthersOnDeactivation: true,
     });
   } catch (error) {
-    console.warn('Deactivating the audio session failed', error);
+    logger.warn('Deactivating the audio session failed', error);
   }
 }
 
@@ -84,8 +84,8 @@ function recognizeSpeech({ locale, hints, onTranscript }) {
 }
 
 /** @returns {Speech} */
-export function createSpeech() {
-  ExpoSpeechRecognitionModule.addListener('end', () => releaseAudioSession());
+export function createSpeech({ logger }) {
+  ExpoSpeechRecognitionModule.addListener('end', () => releaseAudioSession(logger));
 
   return {
     listLocales,

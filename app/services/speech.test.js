@@ -17,8 +17,9 @@ jest.mock('expo-speech-recognition', () => {
 });
 jest.mock('../../modules/speech-locales', () => ({ listOnDeviceLocales: async () => ['en-US'] }));
 
-const { emit, start } = ExpoSpeechRecognitionModule;
-const speech = createSpeech();
+const { emit, setAudioSessionActiveIOS, start } = ExpoSpeechRecognitionModule;
+const logger = { warn: jest.fn() };
+const speech = createSpeech({ logger });
 const listen = (onTranscript = () => {}) =>
   speech.listen({ locale: 'en-US', hints: [], onTranscript });
 
@@ -58,4 +59,13 @@ test.each([
   const listening = listen();
   emit('error', { error, message: '' });
   await expect(listening).rejects.toMatchObject({ code });
+});
+
+test('logs a failure to deactivate the audio session', () => {
+  const error = new Error('The session is busy');
+  setAudioSessionActiveIOS.mockImplementationOnce(() => {
+    throw error;
+  });
+  emit('end');
+  expect(logger.warn).toHaveBeenCalledWith(expect.any(String), error);
 });
