@@ -14,7 +14,9 @@ export function createFakeAssistant() {
       catalog = nextCatalog;
     },
     askWhere(question) {
-      const words = splitWords(question).filter((word) => !catalog.ignoredWords.includes(word));
+      const words = splitWords(question.replaceAll('/', ' ')).filter(
+        (word) => !catalog.ignoredWords.includes(word),
+      );
       const texts = catalog.answers
         .filter(({ keywords }) => words.every((word) => keywords.includes(word)))
         .map(({ text }) => text);

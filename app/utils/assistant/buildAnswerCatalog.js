@@ -62,7 +62,9 @@ function getAnswer(paths, t) {
   if (isCurrent) return cached.answer;
 
   const texts = uniq(paths.flatMap(({ item }) => [item.name, item.brand ?? '']));
-  const keywords = uniq(splitWords(texts.join(' ')).flatMap((word) => listForms(word)));
+  // AnswerCatalog.swift splits a question at every punctuation mark, also inside a fraction.
+  const words = splitWords(texts.join(' ').replaceAll('/', ' '));
+  const keywords = uniq(words.flatMap((word) => listForms(word)));
   const answer = { keywords, text: answerWhere(paths, t) };
   cachedAnswersByItem.set(paths[0].item, { inputs, answer });
   return answer;

@@ -79,3 +79,7 @@ test('stays within Siri’s phrase limit and still answers for every item', asyn
   const { suggestedNames, answers } = await buildAnswerCatalog(paths, t);
   expect([suggestedNames.length, answers.length]).toEqual([300, 400]);
 });
+
+test('finds an item by a fraction in its name', async () => {
+  expect(await askWhere('1/2 screws', [buildPath('Screws 1/2', 'B001')])).toMatch(/In bin B001/);
+});

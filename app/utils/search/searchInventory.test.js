@@ -37,6 +37,10 @@ describe('matching', () => {
     ['Luces', 'luz'],
     ['Luz', 'luces'],
     ['Sartén', 'sartenes'],
+    ['Álbum', 'álbumes'],
+    ['Domino', 'dominoes'],
+    ['Screws, 1/2" brass', '1/2'],
+    ['Bolts 1-1/2', '1/2"'],
     ['Bota de nieve', 'botas de nieve'],
     ['Screws (1/2")', '(1/2'],
     ['Constructor set', 'constructor'],
@@ -187,4 +191,9 @@ describe('updateSearchIndex', () => {
       }),
     );
   });
+});
+
+it('takes a fraction as one word', () => {
+  const results = searchItems(['Screws 1/2', '12 V battery', 'Bolts 1/4 x 2'], '1/2');
+  expect(listIds(results)).toEqual(['Screws 1/2']);
 });

@@ -2,7 +2,7 @@ import { joinWords, splitWords } from './splitWords';
 import { listIrregularSingulars } from './wordForms';
 import { foldText } from '../text/foldText';
 
-const WORD_OR_SEPARATOR = /(?:[^\s\p{P}]|['’])+|[\s\p{P}]/gu;
+const WORD_OR_SEPARATOR = /(?:\d\/(?=\d)|[^\s\p{P}]|['’])+|[\s\p{P}]/gu;
 
 /** Returns the `[start, end]` of the first term in `token`, or null when it matches none. */
 function findMatchRange(token, terms) {

@@ -14,6 +14,7 @@ test.each([
   ['Étagère', 'etag', '[Étag]ère'],
   ['Steak knives', 'knife', 'Steak [knives]'],
   ['Kid’s boots', 'kids', '[Kid]’s boots'],
+  ['Bolts 1/2 x 2', '1/2', 'Bolts [1/2] x 2'],
   ['Rope', 'tent', 'Rope'],
 ])('highlights "%s" for "%s" as "%s"', (text, query, expected) => {
   expect(markMatches(text, query)).toBe(expected);

@@ -1,9 +1,12 @@
 import { foldText } from '../text/foldText';
 
 const APOSTROPHES = /['’]/g;
-const WORD = /[^\s\p{P}]+/gu;
+const WORD = /(?:\d\/(?=\d)|[^\s\p{P}])+/gu;
 
-/** Returns the folded words of `text`. "Kid’s T-shirt" is `['kids', 't', 'shirt']`. */
+/**
+ * Returns the folded words of `text`. "Kid’s T-shirt" is `['kids', 't', 'shirt']`. A fraction is
+ * one word, since its digits alone would match most sizes.
+ */
 export function splitWords(text) {
   return foldText(text).replace(APOSTROPHES, '').match(WORD) ?? [];
 }

@@ -5,14 +5,14 @@ import { pluralizeEnglish, singularizeEnglish } from '../text/singularize';
 
 const SPANISH_SINGULAR_RULES = [
   [/^(.{2,})s$/, '$1'],
-  [/^(.+(?:[dijlnrsuxy]|ch))es$/, '$1'],
+  [/^(.+(?:[dijlnrsuxy]|ch|um))es$/, '$1'],
   [/ces$/, 'z'],
   [/([aeo])is$/, '$1y'],
 ];
 
 const SPANISH_PLURAL_RULES = [
   [/([aeiou])$/, '$1s'],
-  [/([dijlnrsuxy]|ch)$/, '$1es'],
+  [/([dijlnrsuxy]|ch|um)$/, '$1es'],
   [/z$/, 'ces'],
 ];
 

@@ -28,6 +28,9 @@ describe('normalizeName', () => {
     ['fuse', 'fuses'],
     ['glass', 'glasses'],
     ['tv', 'tvs'],
+    ['domino', 'dominoes'],
+    ['chili', 'chilies'],
+    ['taxi', 'taxis'],
   ])('gives the English singular "%s" for itself and for "%s"', (singular, plural) => {
     expect([normalizeName(singular, 'en'), normalizeName(plural, 'en')]).toEqual([
       singular,

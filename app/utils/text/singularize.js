@@ -6,7 +6,9 @@ const MIN_INFLECTED_LENGTH = 3;
 // Household nouns that pluralize's own rules singularize incorrectly.
 pluralize.addSingularRule(/(bean|boot|brown|cook|hood|kooz|ones|smooth|scrunch)ies$/, '$1ie');
 pluralize.addSingularRule(/^(canvas|christmas|iris|lens|thermos|trellis|xmas)(?:es)?$/, '$1');
-pluralize.addSingularRule(/^(die|fuse|menu|tutu)s$/, '$1');
+pluralize.addSingularRule(/^(die|fuse|menu|taxi|tutu)s$/, '$1');
+pluralize.addSingularRule(/^(chili|domino|flamingo|mango|mosquito)es$/, '$1');
+pluralize.addPluralRule(/^taxis?$/, 'taxis');
 
 export function pluralizeEnglish(word) {
   return pluralize.plural(word);
