@@ -11,10 +11,11 @@ import { useTranslation } from '../context/TranslationContext';
 import { restoreRecords } from '../store/commands/deleteCommands';
 import { purgeRecords } from '../store/commands/purgeCommands';
 import { listDeletedEntries } from '../store/deletedEntries';
+import { removePhotoFile } from '../store/drafts/removePhotoFile';
 
 /** Returns the DeletedEntries, and the actions that restore them or remove them for good. */
 export function useRecentlyDeleted() {
-  const { photoStore, logger } = useServices();
+  const services = useServices();
   const { reader } = useInventoryStore();
   const snapshot = useSnapshot();
   const runCommand = useCommand();
@@ -28,19 +29,12 @@ export function useRecentlyDeleted() {
       restoredEntries.map((entry) => entry.record),
       'zoneId',
     );
-    for (const records of Object.values(recordsByZoneId)) {
-      const input = { ids: records.map(({ id }) => id), fallbackName: t('common.restoredName') };
+    for (const [zoneId, records] of Object.entries(recordsByZoneId)) {
+      const ids = records.map(({ id }) => id);
+      const input = { ids, zoneId, fallbackName: t('common.restoredName') };
       if (!(await runCommand(restoreRecords, input)).isSaved) return;
     }
     showToast({ message: t('recentlyDeleted.restored') });
-  }
-
-  async function removeFiles(fileRefs) {
-    for (const fileRef of fileRefs) {
-      await photoStore
-        .removePhoto(fileRef)
-        .catch((error) => logger.warn(`Removing photo file ${fileRef} failed`, error));
-    }
   }
 
   /** Asks first, under `title`. */
@@ -56,7 +50,7 @@ export function useRecentlyDeleted() {
     const targets = purgedEntries.map((entry) => entry.record);
     const { isSaved, result } = await runCommand(purgeRecords, { targets });
     if (!isSaved) return;
-    await removeFiles(result.fileRefs);
+    await Promise.all(result.fileRefs.map((fileRef) => removePhotoFile(services, fileRef)));
     showToast({ message: t('recentlyDeleted.purged') });
   }
 

@@ -58,8 +58,8 @@ function useNoticeSheets() {
     });
     if (!isConfirmed) return true;
     const ids = hiddenRecords.map(({ id }) => id);
-    return (await runCommand(restoreRecords, { ids, fallbackName: t('common.restoredName') }))
-      .isSaved;
+    const input = { ids, zoneId, fallbackName: t('common.restoredName') };
+    return (await runCommand(restoreRecords, input)).isSaved;
   }
 
   return async function showNotice(notice) {

@@ -34,3 +34,8 @@ export function listLiveDescendants(reader, record) {
 export function isRemoved(reader, record) {
   return listLineage(reader, record).some(isDeleted);
 }
+
+/** Returns the records with `id`, own zone first. A restored backup can put one id in two zones. */
+export function listCopies(reader, id) {
+  return reader.listZones().flatMap((zone) => reader.getRecord(zone.id, id) ?? []);
+}

@@ -1,7 +1,9 @@
+import maxBy from 'lodash/maxBy';
+
 import { createError } from '../../utils/errors/createError';
-import { isDeleted, OWN_ZONE_ID } from '../../utils/records/recordTypes';
+import { getUpdatedAt, isDeleted, OWN_ZONE_ID } from '../../utils/records/recordTypes';
 import { listLineage, listLiveDescendants } from '../recordTree';
-import { requireBinCapacity, requireRecord, requireShownRecord } from './guards';
+import { requireBinCapacity, requireCopies, requireShownRecord } from './guards';
 
 /** Sets `deletedAt` on each record, which also hides its descendants. restoreRecords undoes it. */
 export function deleteRecords(transaction, { ids }) {
@@ -27,11 +29,13 @@ function countRevealedBins(transaction, restoredRecords) {
 
 /**
  * Restores records of one zone, with their deleted ancestors. `fallbackName` names a shelf or
- * location whose name "Remove for good" erased.
+ * location whose name "Remove for good" erased. Without `zoneId`, an id that is in two zones means
+ * the copy that was written last.
  */
-export function restoreRecords(transaction, { ids, fallbackName }) {
+export function restoreRecords(transaction, { ids, zoneId, fallbackName }) {
   const deletedRecords = ids
-    .flatMap((id) => listLineage(transaction.reader, requireRecord(transaction, id)))
+    .map((id) => maxBy(requireCopies(transaction, id, zoneId), getUpdatedAt))
+    .flatMap((record) => listLineage(transaction.reader, record))
     .filter(isDeleted);
   if (deletedRecords.length === 0) return;
 

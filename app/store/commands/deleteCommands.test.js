@@ -1,14 +1,16 @@
 import { createBin } from './binCommands';
 import { deleteRecords, restoreRecords } from './deleteCommands';
+import { createFakeClock } from '../../../test/fakes/basicFakes';
 import { getBinByCode, getItemNames, openTestStore } from '../../../test/support/openTestStore';
 
 const locations = { Garage: { Top: [{ items: ['Tent'] }, {}], Floor: [{}, {}, {}] } };
 
 async function openGarage(zone) {
-  const store = await openTestStore({ locations, zone });
+  const clock = createFakeClock();
+  const store = await openTestStore({ locations, zone, clock });
   const [location] = store.getSnapshot().locations;
   const [top, floor] = location.shelves;
-  return { store, location, top, floor };
+  return { store, clock, location, top, floor };
 }
 
 test('hides every bin of a deleted location', async () => {
@@ -47,12 +49,35 @@ test('counts every bin of a restored shelf toward the free limit', async () => {
   });
 });
 
-test('deletes the shared copy of a bin once the own copy with its id is deleted', async () => {
-  const { store, top } = await openGarage({ id: 'ana', role: 'editor', ownerName: 'Ana' });
-  await store.run(({ reader, putRecord }) =>
-    reader.listRecords('ana').forEach((record) => putRecord({ ...record, zoneId: 'own' })),
-  );
-  await store.run(deleteRecords, { ids: [top.bins[0].id] });
-  await store.run(deleteRecords, { ids: [top.bins[0].id] });
-  expect(getBinByCode(store.getSnapshot(), 'B001')).toBeUndefined();
+describe('a bin whose id is in a shared zone and, deleted, in the own zone', () => {
+  async function deleteBothCopies() {
+    const { store, clock, top } = await openGarage({ id: 'ana', role: 'editor', ownerName: 'Ana' });
+    await store.run(({ reader, putRecord }) =>
+      reader.listRecords('ana').forEach((record) => putRecord({ ...record, zoneId: 'own' })),
+    );
+    const ids = [top.bins[0].id];
+    await store.run(deleteRecords, { ids });
+    clock.advance(1000);
+    await store.run(deleteRecords, { ids });
+    return { store, ids };
+  }
+
+  const getDeletedAt = (store, zoneId, [id]) => store.reader.getRecord(zoneId, id).fields.deletedAt;
+
+  test('is deleted from the shared zone', async () => {
+    const { store } = await deleteBothCopies();
+    expect(getBinByCode(store.getSnapshot(), 'B001')).toBeUndefined();
+  });
+
+  test('is restored in the zone of the latest deletion', async () => {
+    const { store, ids } = await deleteBothCopies();
+    await store.run(restoreRecords, { ids });
+    expect(getDeletedAt(store, 'ana', ids)).toBeNull();
+  });
+
+  test('is restored in the given zone', async () => {
+    const { store, ids } = await deleteBothCopies();
+    await store.run(restoreRecords, { ids, zoneId: 'own' });
+    expect(getDeletedAt(store, 'own', ids)).toBeNull();
+  });
 });

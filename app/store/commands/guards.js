@@ -1,24 +1,20 @@
 import { createError } from '../../utils/errors/createError';
 import { FREE_BIN_LIMIT } from '../../utils/records/limits';
 import { OWN_ZONE_ID } from '../../utils/records/recordTypes';
-import { isRemoved } from '../recordTree';
+import { isRemoved, listCopies } from '../recordTree';
 import { selectZone } from '../selectors';
 
-/** Returns the record with `id`, deleted or not, or throws NOT_FOUND. */
-export function requireRecord({ reader }, id) {
-  const record = reader.findRecord(id);
-  if (!record) throw createError('NOT_FOUND', `No record has id ${id}`);
-  return record;
+/** Returns the records with `id`, deleted or not, optionally of one zone, or throws NOT_FOUND. */
+export function requireCopies({ reader }, id, zoneId) {
+  const copies = listCopies(reader, id).filter((copy) => !zoneId || copy.zoneId === zoneId);
+  if (copies.length === 0) throw createError('NOT_FOUND', `No record has id ${id}`);
+  return copies;
 }
 
-/**
- * Like requireRecord, but prefers the copy that the screens show: a restored backup can put one id
- * in two zones.
- */
+/** Returns the copy of `id` that the screens show, or else its first copy. */
 export function requireShownRecord(transaction, id) {
-  const { reader } = transaction;
-  const copies = reader.listZones().map((zone) => reader.getRecord(zone.id, id));
-  return copies.find((copy) => copy && !isRemoved(reader, copy)) ?? requireRecord(transaction, id);
+  const copies = requireCopies(transaction, id);
+  return copies.find((copy) => !isRemoved(transaction.reader, copy)) ?? copies[0];
 }
 
 /** Like requireShownRecord, and throws REMOVED, with `recordId`, when it or an ancestor is deleted. */
