@@ -7,6 +7,7 @@ import { useDraftActions } from './useDraftActions';
 import { useHaptics } from './useHaptics';
 import NextBinSheet from '../components/capture/NextBinSheet';
 import { useDraft, useDraftStore } from '../context/DraftContext';
+import { useServices } from '../context/ServicesContext';
 import { useOpenSheet } from '../context/SheetContext';
 import { saveBinContents } from '../store/commands/itemCommands';
 
@@ -15,6 +16,7 @@ export const isRowIncluded = (row) => row.isChecked !== false;
 /** The ways out of Review. Only Save and Cancel end the draft; any other way keeps it. */
 export function useReviewActions(bin, editor) {
   const navigation = useNavigation();
+  const { photoStore } = useServices();
   const draftStore = useDraftStore();
   const { photos } = useDraft(bin.id);
   const { discardDraft } = useDraftActions(bin.id);
@@ -32,7 +34,8 @@ export function useReviewActions(bin, editor) {
       binId: bin.id,
       originalItems: bin.items,
       items: rows.filter(isRowIncluded),
-      photos,
+      // Android's backup restores a draft without its files.
+      photos: photos.filter(({ fileRef }) => photoStore.getUri(fileRef)),
     });
     if (!isSaved) return;
 

@@ -7,6 +7,7 @@ import { removePhotoFile } from './removePhotoFile';
 import { createError } from '../../utils/errors/createError';
 import { createEmitter } from '../../utils/events/createEmitter';
 import { MAX_PHOTOS_PER_CAPTURE } from '../../utils/records/limits';
+import { listCopies } from '../recordTree';
 
 const PENDING_RECOGNITION = { status: 'pending', items: [], errorCode: null };
 
@@ -66,18 +67,21 @@ export function createDraftStore({ reader, keyValueStore, photoStore, recognizer
     await removeUnsavedFiles(fileRefs);
   }
 
-  /** Whether the app quit between Save and the draft's removal, or the bin is gone for good. */
-  function isObsolete({ binId, photos }, savedFileRefs) {
-    const bin = reader.findRecord(binId);
-    if (!bin || bin.fields.purgedAt != null) return true;
-    return photos.some((photo) => savedFileRefs.has(photo.fileRef));
+  async function removeDrafts(isTarget) {
+    const drafts = Array.from(draftsByBinId.values()).filter(isTarget);
+    await Promise.all(drafts.map((draft) => removeDraft(draft.binId)));
   }
 
+  const isOrphaned = ({ binId }) =>
+    listCopies(reader, binId).every((bin) => bin.fields.purgedAt != null);
+
   async function loadDrafts(drafts) {
+    // The app may have quit between Save and the draft's removal.
     const savedFileRefs = listRecordFileRefs(reader);
+    const isSaved = ({ photos }) => photos.some((photo) => savedFileRefs.has(photo.fileRef));
+
     drafts.forEach((draft) => draftsByBinId.set(draft.binId, draft));
-    const obsoleteDrafts = drafts.filter((draft) => isObsolete(draft, savedFileRefs));
-    await Promise.all(obsoleteDrafts.map((draft) => removeDraft(draft.binId)));
+    await removeDrafts((draft) => isOrphaned(draft) || isSaved(draft));
     changes.emit();
   }
 
@@ -135,5 +139,7 @@ export function createDraftStore({ reader, keyValueStore, photoStore, recognizer
       updateDraft(binId, { edits: getEdits(getDraft(binId)?.edits ?? []) });
     },
     removeDraft,
+    /** Removes the drafts of bins that were removed for good or have left the device. */
+    removeOrphanedDrafts: () => removeDrafts(isOrphaned),
   };
 }

@@ -14,6 +14,7 @@ export function createPhotoCleaner({ reader, draftStore, photoStore, logger }) {
   async function removeOrphanedFiles() {
     // Without the drafts, their photos would look like orphans.
     if (!(await draftStore.open())) return;
+    await draftStore.removeOrphanedDrafts();
 
     const recordFileRefs = listRecordFileRefs(reader);
     const draftFileRefs = draftStore.listFileRefs();

@@ -2,6 +2,7 @@ import { createPhotoCleaner } from './createPhotoCleaner';
 import { openTestDraftStore } from '../../../test/support/openTestDraftStore';
 import { deleteRecords } from '../commands/deleteCommands';
 import { saveBinContents } from '../commands/itemCommands';
+import { purgeRecords } from '../commands/purgeCommands';
 
 let device;
 const writeFile = () => device.services.photoStore.importPhoto('file:///camera.jpg');
@@ -68,6 +69,41 @@ test('removes a file once its zone has left the device', async () => {
 test('removes nothing when the drafts cannot be read', async () => {
   await device.addPhoto();
   device.services.keyValueStore.read = () => Promise.reject(new Error('I/O error'));
+
+  await launchCleaner(await device.restartDraftStore()).removeOrphanedFiles();
+
+  expect(listFileRefs()).toHaveLength(1);
+});
+
+test('removes the file of a draft once its zone has left the device', async () => {
+  const cleaner = launchCleaner();
+  await device.addPhoto();
+  await device.store.run((transaction) => transaction.removeZone('own'));
+
+  await cleaner.removeOrphanedFiles();
+
+  expect(listFileRefs()).toEqual([]);
+});
+
+test('removes the file of a draft once its bin is removed for good', async () => {
+  const cleaner = launchCleaner();
+  await device.addPhoto();
+  await device.store.run(deleteRecords, { ids: [device.binId] });
+  await device.store.run(purgeRecords, { targets: [{ zoneId: 'own', id: device.binId }] });
+
+  await cleaner.removeOrphanedFiles();
+
+  expect(listFileRefs()).toEqual([]);
+});
+
+test('keeps the draft of a shared bin whose copy in the own zone is removed for good', async () => {
+  await device.addPhoto();
+  await device.store.run(({ reader, putRecord, putZone }) => {
+    putZone({ id: 'ana', role: 'editor', ownerName: 'Ana' });
+    reader.listRecords('own').forEach((record) => putRecord({ ...record, zoneId: 'ana' }));
+  });
+  await device.store.run(deleteRecords, { ids: [device.binId] });
+  await device.store.run(purgeRecords, { targets: [{ zoneId: 'own', id: device.binId }] });
 
   await launchCleaner(await device.restartDraftStore()).removeOrphanedFiles();
 
