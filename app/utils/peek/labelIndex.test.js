@@ -14,6 +14,7 @@ const BINS = [
   { code: 'B008', labelAlias: 'MAIL' },
   { code: 'B009', labelAlias: 'BOX 5' },
   { code: 'B010', labelAlias: 'BOX S' },
+  { code: 'B011', labelAlias: 'DAD’S TOOLS' },
 ].map(buildPeekBin);
 const labelIndex = createLabelIndex(BINS);
 
@@ -76,3 +77,10 @@ test('prefers an exact reading to a corrected one', () => {
 test('makes no correction that two labels fit', () => {
   expect(matchCodes('B0X 5')).toEqual([]);
 });
+
+test.each(["DAD'S TOOLS", 'DADS TOOLS'])(
+  'matches %s to an alias typed with a curly apostrophe',
+  (text) => {
+    expect(matchCodes(text)).toEqual(['B011']);
+  },
+);
