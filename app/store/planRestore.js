@@ -1,8 +1,8 @@
 import { buildInventory } from './buildInventory';
-import { CONTENT_FIELDS } from './commands/purgeCommands';
 import { createRecordIndex } from './createRecordIndex';
 import { listLineage } from './recordTree';
 import { applyChanges } from '../utils/records/applyChanges';
+import { recoverContent } from '../utils/records/contentFields';
 import { mergeRecords } from '../utils/records/mergeRecords';
 import { isDeleted, OWN_ZONE_ID } from '../utils/records/recordTypes';
 
@@ -50,8 +50,7 @@ function listPurgedContents(backup, merged, record) {
 function reviveRecord(record, backupRecord, { now, fallbackName }) {
   const changes = { deletedAt: null, purgedAt: null };
   if (record.fields.purgedAt != null) {
-    for (const name of CONTENT_FIELDS)
-      changes[name] = record.fields[name] ?? backupRecord?.fields[name];
+    Object.assign(changes, recoverContent(record, backupRecord));
     if (record.fields.name === null) changes.name ??= fallbackName;
   }
   return applyChanges(record, changes, now);

@@ -39,3 +39,9 @@ export function isRemoved(reader, record) {
 export function listCopies(reader, id) {
   return reader.listZones().flatMap((zone) => reader.getRecord(zone.id, id) ?? []);
 }
+
+/** Returns a reader for listLineage in which `records`, all of one zone, replace the stored ones. */
+export function createOverlayReader(reader, records) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  return { getRecord: (zoneId, id) => recordsById.get(id) ?? reader.getRecord(zoneId, id) };
+}

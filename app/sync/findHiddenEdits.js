@@ -1,4 +1,9 @@
-import { isRemoved, listLineage, listLiveDescendants } from '../store/recordTree';
+import {
+  createOverlayReader,
+  isRemoved,
+  listLineage,
+  listLiveDescendants,
+} from '../store/recordTree';
 import { getParentId, getUpdatedAt, isDeleted } from '../utils/records/recordTypes';
 
 /** "Remove for good" erased it, so restoring it would show nothing. */
@@ -25,10 +30,7 @@ function listDisplacedRecords(reader, mergedRecords) {
  */
 export function findHiddenEdits(reader, merges, uploadedIds) {
   const mergedRecords = merges.map(({ merged }) => merged);
-  const mergedById = new Map(mergedRecords.map((record) => [record.id, record]));
-  const mergedReader = {
-    getRecord: (zoneId, id) => mergedById.get(id) ?? reader.getRecord(zoneId, id),
-  };
+  const mergedReader = createOverlayReader(reader, mergedRecords);
   const listDeletedLineage = (record) => listLineage(mergedReader, record).filter(isDeleted);
 
   function isOwnEditHidden(previous) {

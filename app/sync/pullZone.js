@@ -1,5 +1,8 @@
+import partition from 'lodash/partition';
+
 import { completeFullRead, mergeCloudRecords } from './commands/recordCommands';
 import { forEachChunk, RECORDS_PER_CHUNK } from './forEachChunk';
+import { isIncomingPurge } from './stalePurges';
 import { getPullState } from './syncMetadata';
 import { isValidRecord } from '../utils/records/isValidRecord';
 
@@ -23,11 +26,15 @@ export async function readPages({ cloudStore }, { zoneId, cursor }, processPage)
   }
 }
 
-/** Merges the zone's remote changes. An interrupted pull resumes after its last whole page. */
+/**
+ * Merges the zone's remote changes. Purges are merged last and together (see stalePurges.js). An
+ * interrupted pull resumes after its last whole page that precedes them.
+ */
 export async function pullZone(context, zoneId) {
   const { store, uploadedIds, onProgress } = context;
   const { cursor, isComplete: wasComplete } = getPullState(store.reader, zoneId);
   const isComplete = wasComplete && cursor !== null;
+  const deferredRowsById = new Map();
   let mergedCount = 0;
 
   // Drive lists every row after any change, and most of them are already known.
@@ -35,8 +42,19 @@ export async function pullZone(context, zoneId) {
     Boolean(record?.cloudVersion) &&
     record.cloudVersion === store.reader.getRecord(zoneId, record.id)?.cloudVersion;
 
-  async function mergeRows(rows, pullState) {
-    const records = rows.filter((row) => !isKnown(row) && checkCloudRecord(context, zoneId, row));
+  /** Returns the rows to merge now, and keeps the purges for the end. */
+  function deferPurges(rows) {
+    const [purges, others] = partition(rows, (row) => isIncomingPurge(store.reader, zoneId, row));
+    purges.forEach((row) => deferredRowsById.set(row.id, row));
+    others.forEach((row) => deferredRowsById.delete(row.id));
+    return others;
+  }
+
+  async function mergeRows(rows, pagePullState) {
+    const records = deferPurges(
+      rows.filter((row) => !isKnown(row) && checkCloudRecord(context, zoneId, row)),
+    );
+    const pullState = deferredRowsById.size === 0 ? pagePullState : undefined;
     await store.run(mergeCloudRecords, { zoneId, records, pullState, uploadedIds });
     mergedCount += records.length;
     if (mergedCount >= RECORDS_PER_CHUNK) {
@@ -52,6 +70,10 @@ export async function pullZone(context, zoneId) {
       remainingCount -= rows.length;
       return mergeRows(rows, remainingCount === 0 ? pullState : undefined);
     });
+    if (page.hasMore || deferredRowsById.size === 0) return;
+
+    const records = Array.from(deferredRowsById.values());
+    await store.run(mergeCloudRecords, { zoneId, records, pullState, uploadedIds });
   });
   if (!isComplete) await store.run(completeFullRead, { zoneId });
 }

@@ -1,6 +1,7 @@
 import { applyWriteOutcomes, mergeCloudRecords } from './commands/recordCommands';
 import { forEachChunk, RECORDS_PER_CHUNK } from './forEachChunk';
-import { checkCloudRecord } from './pullZone';
+import { checkCloudRecord, pullZone } from './pullZone';
+import { isIncomingPurge } from './stalePurges';
 import { createError } from '../utils/errors/createError';
 
 const MAX_PASS_COUNT = 5;
@@ -49,7 +50,13 @@ async function applyWriteResults(context, { zoneId, sentById, results }) {
     }
   }
   await store.run(applyWriteOutcomes, { outcomes });
-  await store.run(mergeCloudRecords, { zoneId, records: conflictingRecords, uploadedIds });
+
+  // A purge can be merged only with its ancestors' rows, which a pull brings.
+  if (conflictingRecords.some((record) => isIncomingPurge(store.reader, zoneId, record))) {
+    await pullZone(context, zoneId);
+  } else {
+    await store.run(mergeCloudRecords, { zoneId, records: conflictingRecords, uploadedIds });
+  }
 }
 
 /** Sends each of `ids` once. Resolves to the WriteResults that are not 'saved'. */

@@ -2,6 +2,7 @@ import { createSequentialIds } from './createSequentialIds';
 import { openSyncDevice, syncDevices } from './openSyncDevice';
 import { runRandomCommand } from './randomCommands';
 import { seedInventory } from './seedInventory';
+import { mergeCloudRecords } from '../../app/sync/commands/recordCommands';
 import { OWN_ZONE_ID } from '../../app/utils/records/recordTypes';
 
 const START_TIME = Date.UTC(2027, 0, 1);
@@ -33,6 +34,30 @@ function addWriteHooks(cloudStore, hooks) {
   return { ...cloudStore, write };
 }
 
+/** Adds to `acceptedWrites` the fields that sync writes itself when it reverts a stale purge. */
+function logRevertedPurges(store, acceptedWrites) {
+  const { reader, run } = store;
+  store.run = async (command, input) => {
+    if (command !== mergeCloudRecords) return run(command, input);
+    const getLocal = ({ id }) => reader.getRecord(input.zoneId, id);
+    const purges = input.records.filter((row) => row.fields.purgedAt != null && getLocal(row));
+    const previousRecords = purges.map(getLocal);
+    await run(command, input);
+
+    purges.forEach((remote, index) => {
+      const { id, fields, timestamps } = getLocal(remote);
+      for (const [name, timestamp] of Object.entries(timestamps)) {
+        const previousTimestamp = Math.max(
+          remote.timestamps[name] ?? 0,
+          previousRecords[index].timestamps[name] ?? 0,
+        );
+        if (timestamp <= previousTimestamp) continue;
+        acceptedWrites.push({ id, name, value: fields[name], timestamp, previousTimestamp });
+      }
+    });
+  };
+}
+
 /**
  * Two devices of the owner and one of an editor on `harness`, synced, with clocks an hour apart.
  * Time and ids are counters, so that a history replays exactly.
@@ -55,6 +80,7 @@ export async function createSyncSimulation(harness) {
       clock: { getTime: () => time + clockOffsetMs },
       zoneId: OWN_ZONE_ID,
     });
+    logRevertedPurges(device.store, acceptedWrites);
     devices.push(device);
   }
   const [owner, , editor] = devices;
@@ -73,6 +99,7 @@ export async function createSyncSimulation(harness) {
 
   async function restartDevice(index) {
     devices[index] = await openSyncDevice(devices[index]);
+    logRevertedPurges(devices[index].store, acceptedWrites);
   }
 
   async function syncWithHook(index, hookName, hook) {

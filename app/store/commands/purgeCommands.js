@@ -1,20 +1,8 @@
 import { listFileRefs } from '../../utils/backup/listFileRefs';
 import { createError } from '../../utils/errors/createError';
+import { ERASED_CONTENT } from '../../utils/records/contentFields';
 import { isDeleted, OWN_ZONE_ID } from '../../utils/records/recordTypes';
 import { listDescendants } from '../recordTree';
-
-/** The fields that "Remove for good" erases. Ids, parent ids and bin codes remain. */
-export const CONTENT_FIELDS = [
-  'name',
-  'labelAlias',
-  'tagId',
-  'importKey',
-  'content',
-  'checkoutNote',
-  'fileRef',
-];
-
-const ERASED_CONTENT = Object.fromEntries(CONTENT_FIELDS.map((name) => [name, null]));
 
 export function canPurge(record) {
   return record.type !== 'location' || record.zoneId === OWN_ZONE_ID;
@@ -33,6 +21,11 @@ export function purgeRecords(transaction, { targets }) {
     .filter((record) => record && isDeleted(record));
   if (!roots.every(canPurge)) {
     throw createError('OWNER_ONLY', 'Only the owner of a zone purges a location');
+  }
+
+  // Sync tells a purge's root by its `deletedAt`, which one that was purged with its parent lacks.
+  for (const root of roots) {
+    transaction.updateRecord(root, { deletedAt: root.fields.deletedAt ?? transaction.now });
   }
 
   const purgedRecords = new Set(roots.flatMap((root) => [root, ...listDescendants(reader, root)]));

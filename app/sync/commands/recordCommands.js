@@ -3,8 +3,10 @@ import isEqual from 'lodash/isEqual';
 import { mergeRecords } from '../../utils/records/mergeRecords';
 import { describeChange } from '../describeChange';
 import { findHiddenEdits } from '../findHiddenEdits';
+import { revertStalePurges } from '../stalePurges';
 import { findZone, getPullState, getPullStateKey } from '../syncMetadata';
 import { updateNotices } from './noticeCommands';
+import { markPhotos } from './photoCommands';
 
 function toLocalRecord(zoneId, { id, type, fields, timestamps, cloudVersion }) {
   return { zoneId, id, type, fields, timestamps, cloudVersion, isPending: false };
@@ -26,18 +28,24 @@ function mergeCloudRecord(zone, local, remote) {
 export function mergeCloudRecords(transaction, { zoneId, records, pullState, uploadedIds }) {
   const { reader } = transaction;
   const zone = findZone(reader, zoneId);
-  const merges = [];
+  const getLocal = ({ id }) => reader.getRecord(zoneId, id);
+  const mergedRecords = records.map((remote) => mergeCloudRecord(zone, getLocal(remote), remote));
+  const finalRecords =
+    zone.role === 'viewer' ? mergedRecords : revertStalePurges(transaction, mergedRecords);
+  finalRecords.forEach(transaction.putRecord);
 
-  for (const remote of records) {
-    const local = reader.getRecord(zoneId, remote.id);
-    const merged = mergeCloudRecord(zone, local, remote);
-    transaction.putRecord(merged);
-    if (merged.fields !== local?.fields) merges.push({ merged, remote });
+  // The device that purged a photo also deletes its file from the cloud.
+  const revertedRecords = finalRecords.filter((record, index) => record !== mergedRecords[index]);
+  if (revertedRecords.length > 0) {
+    markPhotos(transaction, { photos: revertedRecords, isInCloud: false });
   }
   if (pullState && !isEqual(pullState, getPullState(reader, zoneId))) {
     transaction.setMetadata(getPullStateKey(zoneId), pullState);
   }
 
+  const merges = finalRecords
+    .map((merged, index) => ({ merged, remote: records[index] }))
+    .filter(({ merged }) => merged.fields !== getLocal(merged)?.fields);
   const { ownEditIds, remoteEditIds } = findHiddenEdits(reader, merges, uploadedIds);
   const notices = [
     { kind: 'ownEditHidden', zoneId, recordIds: ownEditIds },
