@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { formatBinCode, parseBinCode } from '../utils/bins/binCodes';
 import { compareItems } from '../utils/csv/compareItems';
-import { groupRowsByBin } from '../utils/csv/groupRowsByBin';
+import { groupRowsByBin, isCompatibleName } from '../utils/csv/groupRowsByBin';
 import { matchSavedBins } from '../utils/csv/matchSavedBins';
 import { foldText } from '../utils/text/foldText';
 
@@ -67,6 +67,16 @@ function listNewShelves({ savedShelves, neededShelves, fileShelves }) {
   );
 }
 
+/** A file cannot tell apart the bins of a shelf that share a code, so it lists their items as one. */
+function listComparableItems(snapshot, bin) {
+  return snapshot.shelvesById
+    .get(bin.shelfId)
+    .bins.filter(
+      (other) => other.code === bin.code && isCompatibleName(other.labelAlias, bin.labelAlias),
+    )
+    .flatMap((other) => other.items);
+}
+
 /** Returns an ImportPlan. `defaultName` names a location or shelf that the file leaves out. */
 export function planImport({ reader, snapshot }, { zoneId, rows, defaultName }) {
   const getShelfNames = ({ locationName, shelfName }) => ({
@@ -84,7 +94,7 @@ export function planImport({ reader, snapshot }, { zoneId, rows, defaultName }) 
   const matchedBins = Array.from(savedBinByFileBin, ([fileBin, bin]) => ({
     bin,
     importKey: fileBin.importKey,
-    ...compareItems(fileBin.items, bin.items),
+    ...compareItems(fileBin.items, listComparableItems(snapshot, bin)),
   }));
   const emptyShelfRows = rows.filter((row) => !row.binCode && !row.labelAlias);
   const newShelves = listNewShelves({

@@ -9,6 +9,7 @@ import {
   openTestStore,
   readStoredSnapshot,
 } from '../../../test/support/openTestStore';
+import { formatInventoryCsv } from '../../utils/csv/formatInventoryCsv';
 
 const HEADER = 'Location,Shelf,Bin,Label,Item,Brand,Quantity';
 const locations = {
@@ -112,4 +113,14 @@ test('stores nothing when the disk fills partway', async () => {
   const lines = Array.from({ length: 600 }, (_, index) => `Attic,Window,A,,Item ${index},,`);
   await expect(importLines(store, ...lines)).rejects.toMatchObject({ code: 'WRITE_FAILED' });
   expect((await readStoredSnapshot({ database })).locations).toEqual([]);
+});
+
+test('adds nothing from an export of two bins that share a code and a shelf', async () => {
+  const bins = [
+    { code: 'B002', items: ['Saw', 'Axe'] },
+    { code: 'B002', items: ['Tent'] },
+  ];
+  const store = await openTestStore({ locations: { Garage: { Rack: bins } } });
+  const plan = await importCsv(store, formatInventoryCsv(store.getSnapshot().locations));
+  expect(plan.newItemCount).toBe(0);
 });
