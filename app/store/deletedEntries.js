@@ -16,10 +16,11 @@ import { isDeleted } from '../utils/records/recordTypes';
 
 const LISTED_TYPES = ['location', 'shelf', 'bin', 'item', 'photo'];
 
-/** A purged record is listed again when another device has since put something inside it. */
+/** A purged record is listed again when another device has since edited it or put something in it. */
 function isRestorable(reader, record) {
   if (!isDeleted(record) || !LISTED_TYPES.includes(record.type)) return false;
-  if (record.fields.purgedAt == null) return true;
+  const { purgedAt, name, labelAlias, content } = record.fields;
+  if (purgedAt == null || name || labelAlias || content) return true;
   return reader.listChildren(record.zoneId, record.id).some((child) => !isDeleted(child));
 }
 

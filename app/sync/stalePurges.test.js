@@ -8,10 +8,12 @@ import {
   getNotices,
   listItemNames,
   openTwoDevices,
+  renameFirstItem,
 } from '../../test/support/syncFixtures';
 import { deleteRecords, restoreRecords } from '../store/commands/deleteCommands';
 import { moveBins, moveItems } from '../store/commands/moveCommands';
 import { purgeRecords } from '../store/commands/purgeCommands';
+import { listDeletedRecords } from '../store/deletedEntries';
 import { OWN_ZONE_ID } from '../utils/records/recordTypes';
 
 const LOCATIONS = {
@@ -145,4 +147,14 @@ test('erases an item that was added to a purged bin and purged after its shelf w
   await purgeRecord(phone, binId);
   await syncDevices(phone, tablet);
   expect(serializeRecords(tablet)).not.toContain('Drill');
+});
+
+test('lists a purged item again once a later edit gives it content', async () => {
+  const { id } = getBin(phone).items[0];
+  await deleteAndPurge(phone, id);
+  tablet.clock.advance(1000);
+  await renameFirstItem(tablet, 'Mallet');
+  await syncDevices(phone, tablet, phone);
+  const { reader, getSnapshot } = phone.store;
+  expect(listDeletedRecords({ reader, snapshot: getSnapshot() })).toMatchObject([{ id }]);
 });
