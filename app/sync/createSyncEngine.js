@@ -2,6 +2,7 @@ import { adoptAccount, removeSharedZone } from './commands/zoneCommands';
 import { createPhotoSync } from './createPhotoSync';
 import { createRetryingTask } from './createRetryingTask';
 import { createSyncStatusStore } from './createSyncStatusStore';
+import { listUnsentRecords } from './listUnsentRecords';
 import { getAccountId, openAccount } from './openAccount';
 import { subscribeToTriggers } from './subscribeToTriggers';
 import { ACCOUNT_ID_KEY, isAccessEnding } from './syncMetadata';
@@ -71,7 +72,14 @@ export function createSyncEngine(services) {
     });
 
     const onProgress = (progress) => statusStore.update({ progress, recordError: null });
-    const context = { store, cloudStore: boundCloudStore, logger, uploadedIds, onProgress };
+    const context = {
+      store,
+      cloudStore: boundCloudStore,
+      photoStore,
+      logger,
+      uploadedIds,
+      onProgress,
+    };
     const results = await syncZones(context);
 
     const listZoneIds = (isMatch) => results.filter(isMatch).map(({ zoneId }) => zoneId);
@@ -157,6 +165,13 @@ export function createSyncEngine(services) {
     /** Asks for the file of a Photo that a screen shows and the device lacks. */
     requestPhoto(photo) {
       if (photoSync.requestPhoto(photo) && reachableZoneIds.length > 0) photoTask.run();
+    },
+
+    /** Counts what the cloud lacks of one zone or, without `zoneId`, of every zone. */
+    countUnsentChanges(zoneId) {
+      const { reader } = store;
+      const zoneIds = zoneId ? [zoneId] : reader.listZones().map(({ id }) => id);
+      return zoneIds.flatMap((id) => listUnsentRecords({ reader, photoStore }, id)).length;
     },
 
     /** Ends 'accountChanged': the device's records merge into the new account, or are removed. */

@@ -14,7 +14,7 @@ import { isDeleted } from '../utils/records/recordTypes';
 
 function getAction(record) {
   if (isDeleted(record)) return 'deleted';
-  return record.cloudVersion === null ? 'added' : 'changed';
+  return record.cloudVersion === null || record.type === 'photo' ? 'added' : 'changed';
 }
 
 /** @returns {ChangeDescription} */

@@ -3,6 +3,7 @@ import { seedInventory } from '../../test/support/seedInventory';
 import {
   addItem,
   addPhoto,
+  getNotices,
   listItemNames,
   openHousehold,
   openPhone,
@@ -87,4 +88,13 @@ test('keeps a shared zone that an account that signed in during the sync does no
   });
   await syncDevices(member);
   expect(listLocationNames(member)).toEqual(['Garage']);
+});
+
+test("does not list a shared zone's uploaded photos as unsent after copying to a new account", async () => {
+  const { member } = await openHousehold('editor');
+  await addPhoto(member);
+  await syncDevices(member);
+  member.cloudStore.signIn('Eva');
+  await member.engine.acceptAccount({ shouldKeepRecords: true });
+  expect(getNotices(member)).toMatchObject([{ kind: 'accessEnded' }]);
 });

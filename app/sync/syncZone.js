@@ -34,7 +34,7 @@ async function revertRejectedEdits(context, zoneId) {
 
 /** The reset comes first, so that a crash in between cannot leave the new zone without its rows. */
 export async function recreateOwnZone({ store, cloudStore }) {
-  await store.run(resetCloudState, { zoneIds: [OWN_ZONE_ID] });
+  await store.run(resetCloudState, { zoneId: OWN_ZONE_ID });
   await cloudStore.createOwnZone();
 }
 
@@ -58,7 +58,7 @@ async function syncAndRepairZone(context, zoneId) {
     if (zoneId === OWN_ZONE_ID && ABSENT_ZONE_CODES.includes(error.code)) {
       await recoverOwnZone(context, error);
     } else if (error.code === 'CURSOR_EXPIRED') {
-      await context.store.run(resetCloudState, { zoneIds: [zoneId] });
+      await context.store.run(resetCloudState, { zoneId });
       await pullAndPush(context, zoneId);
     } else {
       throw error;
@@ -68,12 +68,14 @@ async function syncAndRepairZone(context, zoneId) {
 
 /** Pulls, merges and pushes one zone. Rejects with what the engine cannot repair by itself. */
 export async function syncZone(context, zoneId) {
+  const { store, photoStore } = context;
   try {
     await syncAndRepairZone(context, zoneId);
   } catch (error) {
     if (zoneId === OWN_ZONE_ID) throw error;
     if (error.code === 'READ_ONLY') await revertRejectedEdits(context, zoneId);
-    else if (error.code === 'ACCESS_REVOKED') await context.store.run(endZoneAccess, { zoneId });
+    else if (error.code === 'ACCESS_REVOKED')
+      await store.run(endZoneAccess, { zoneId, photoStore });
     else throw error;
   }
 }

@@ -77,6 +77,30 @@ describe('access ends', () => {
     expect(member.photoStore.listFileRefs()).toEqual([]);
   });
 
+  async function addUnsentPhotoFile() {
+    const household = await openHousehold('editor');
+    household.member.cloudStore.intercept('uploadPhotos', async () => {
+      throw createError('OFFLINE', 'The connection dropped');
+    });
+    await addPhoto(household.member);
+    await syncDevices(household.member);
+    return household;
+  }
+
+  test('keeps a zone with a photo whose row was uploaded and whose file was not', async () => {
+    const { cloud, member } = await addUnsentPhotoFile();
+    cloud.removeParticipant('Ana', 'Ben');
+    await syncDevices(member);
+    expect(getNotices(member)).toMatchObject([
+      { kind: 'accessEnding', changes: [{ type: 'photo', action: 'added' }] },
+    ]);
+  });
+
+  test('counts a photo whose file was not uploaded among the unsent changes', async () => {
+    const { member, zoneId } = await addUnsentPhotoFile();
+    expect(member.engine.countUnsentChanges(zoneId)).toBe(1);
+  });
+
   async function revokeEditorWithUnsentEdit() {
     const household = await openHousehold('editor');
     await addItem(household.member, 'Drill');

@@ -9,12 +9,13 @@ import { OWN_ZONE_ID } from '../utils/records/recordTypes';
  * @typedef {object} SyncContext
  * @property {object} store The inventory store.
  * @property {CloudStore} cloudStore Bound to the device's account.
+ * @property {PhotoStore} photoStore
  * @property {object} logger
  * @property {Set<string>} uploadedIds The records that this device has uploaded since its launch.
  * @property {(progress: SyncProgress) => void} onProgress
  */
 
-async function updateZones({ store, cloudStore }, cloudZones) {
+async function updateZones({ store, cloudStore, photoStore }, cloudZones) {
   // Apple's terms let an app show the name of a share's owner, but not store it.
   const isOwnerNameTransient = cloudStore.provider === 'icloud';
   for (const zone of cloudZones) {
@@ -22,7 +23,7 @@ async function updateZones({ store, cloudStore }, cloudZones) {
   }
   for (const { id: zoneId } of store.reader.listZones()) {
     const isListed = zoneId === OWN_ZONE_ID || cloudZones.some(({ id }) => id === zoneId);
-    if (!isListed) await store.run(endZoneAccess, { zoneId });
+    if (!isListed) await store.run(endZoneAccess, { zoneId, photoStore });
   }
 }
 

@@ -48,8 +48,8 @@ export function markPhotos(transaction, { photos, isInCloud }) {
   setIsInCloud(transaction, (photo) => keys.has(getPhotoKey(photo)), isInCloud);
 }
 
-export function markPhotosNotInCloud(transaction, { zoneIds }) {
-  setIsInCloud(transaction, ({ zoneId }) => zoneIds.includes(zoneId), false);
+export function markPhotosNotInCloud(transaction, { zoneId }) {
+  setIsInCloud(transaction, (photo) => photo.zoneId === zoneId, false);
 }
 
 export function untrackPhotos(transaction, { photos }) {

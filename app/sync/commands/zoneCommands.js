@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import { OWN_ZONE_ID, ZONE_RECORD_ID } from '../../utils/records/recordTypes';
 import { describeChange } from '../describeChange';
+import { listUnsentRecords } from '../listUnsentRecords';
 import {
   ACCOUNT_ID_KEY,
   findZone,
@@ -32,11 +33,13 @@ export function makeZoneReadOnly(transaction, { zoneId }) {
 }
 
 /** Removes a shared zone. One with unsent edits stays, read-only, until its notice is dismissed. */
-export function endZoneAccess(transaction, { zoneId }) {
+export function endZoneAccess(transaction, { zoneId, photoStore }) {
   const { reader } = transaction;
   if (isAccessEnding(reader, zoneId)) return;
 
-  const changes = reader.listPendingRecords(zoneId).map((record) => describeChange(reader, record));
+  const changes = listUnsentRecords({ reader, photoStore }, zoneId).map((record) =>
+    describeChange(reader, record),
+  );
   if (changes.length > 0) makeZoneReadOnly(transaction, { zoneId });
   else transaction.removeZone(zoneId);
 
@@ -49,15 +52,17 @@ export function removeSharedZone(transaction, { zoneId }) {
   updateNotices(transaction, { isRemoved: (notice) => notice.zoneId === zoneId });
 }
 
-/** Forgets what the cloud holds of the zones, so that the next pull compares every row. */
-export function resetCloudState(transaction, { zoneIds }) {
-  for (const zoneId of zoneIds) {
-    transaction.setMetadata(getPullStateKey(zoneId), INITIAL_PULL_STATE);
-    for (const record of transaction.reader.listRecords(zoneId)) {
-      if (record.cloudVersion !== null) transaction.putRecord({ ...record, cloudVersion: null });
-    }
+function resetRowState(transaction, zoneId) {
+  transaction.setMetadata(getPullStateKey(zoneId), INITIAL_PULL_STATE);
+  for (const record of transaction.reader.listRecords(zoneId)) {
+    if (record.cloudVersion !== null) transaction.putRecord({ ...record, cloudVersion: null });
   }
-  markPhotosNotInCloud(transaction, { zoneIds });
+}
+
+/** Forgets what the cloud holds of the zone, so that the next sync compares every row and photo. */
+export function resetCloudState(transaction, { zoneId }) {
+  resetRowState(transaction, zoneId);
+  markPhotosNotInCloud(transaction, { zoneId });
 }
 
 /**
@@ -82,7 +87,9 @@ export function adoptAccount(transaction, { accountId, shouldKeepRecords }) {
   transaction.setMetadata(ACCOUNT_ID_KEY, accountId);
   transaction.setMetadata(LAST_SYNCED_AT_KEY, null);
   if (shouldKeepRecords) {
-    resetCloudState(transaction, { zoneIds });
+    zoneIds.forEach((zoneId) => resetRowState(transaction, zoneId));
+    // A shared zone's files stay in its owner's cloud, whichever account reads them.
+    markPhotosNotInCloud(transaction, { zoneId: OWN_ZONE_ID });
     return;
   }
   zoneIds.forEach((zoneId) => transaction.removeZone(zoneId));
