@@ -13,6 +13,7 @@ import { checkInItem, checkOutItem, saveBinContents } from '../store/commands/it
 import { getBinLabel } from '../utils/bins/getBinLabel';
 import { MAX_ITEM_NAME_LENGTH } from '../utils/records/limits';
 import { collapseWhitespace } from '../utils/text/collapseWhitespace';
+import { truncateText } from '../utils/text/truncateText';
 
 /** What Find's buttons do. */
 export function useFindActions() {
@@ -31,7 +32,7 @@ export function useFindActions() {
 
   /** Adds an item named after `query` to a bin that the user picks. */
   async function addItemToBin(query) {
-    const name = upperFirst(collapseWhitespace(query)).slice(0, MAX_ITEM_NAME_LENGTH);
+    const name = truncateText(upperFirst(collapseWhitespace(query)), MAX_ITEM_NAME_LENGTH);
     const title = t('find.noMatch.pickerTitle', { name });
     const binId = await openSheet(BinPickerSheet, { title, canCreate: true });
     if (!binId) return;

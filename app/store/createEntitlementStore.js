@@ -1,6 +1,6 @@
 import { createEmitter } from '../utils/events/createEmitter';
 
-const STORAGE_KEY = 'entitlement';
+export const ENTITLEMENT_KEY = 'entitlement';
 
 /**
  * @typedef {object} EntitlementState
@@ -26,7 +26,7 @@ export function createEntitlementStore({ billing, clock, inventoryStore, keyValu
     const isAwaitingApproval = state.isAwaitingApproval && !unlocked;
     updateState({ unlocked, source, isVerified: true, isAwaitingApproval });
     keyValueStore
-      .write(STORAGE_KEY, { unlocked, source, verifiedAt: clock.getTime() })
+      .write(ENTITLEMENT_KEY, { unlocked, source, verifiedAt: clock.getTime() })
       .catch((error) => logger.warn('Caching the entitlement failed', error));
   }
 
@@ -44,7 +44,7 @@ export function createEntitlementStore({ billing, clock, inventoryStore, keyValu
 
   async function loadCache() {
     try {
-      const cached = await keyValueStore.read(STORAGE_KEY);
+      const cached = await keyValueStore.read(ENTITLEMENT_KEY);
       if (!cached?.unlocked || state.isVerified) return;
       updateState({ unlocked: true, source: cached.source });
     } catch (error) {

@@ -3,6 +3,7 @@ import { createRecordIndex } from './createRecordIndex';
 import { createTransaction, isChangeSetEmpty } from './createTransaction';
 import { migrateDatabase } from './migrations';
 import { readDatabase, writeChangeSet } from './persistence';
+import { createSerialQueue } from '../utils/async/createSerialQueue';
 import { createError } from '../utils/errors/createError';
 import { createEmitter } from '../utils/events/createEmitter';
 import { getParentId } from '../utils/records/recordTypes';
@@ -36,16 +37,10 @@ function findAffectedIds(reader, changeSet) {
 export function createInventoryStore({ database, clock, createId }) {
   const { reader, applyChangeSet } = createRecordIndex();
   const commits = createEmitter();
+  const enqueue = createSerialQueue();
   let snapshot = { ...buildInventory(reader), status: 'loading', error: null };
   let connection = null;
   let isUnlocked = false;
-  let queue = Promise.resolve();
-
-  function enqueue(task) {
-    const result = queue.then(task);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
 
   function publish(changes) {
     if (changes) snapshot = { ...snapshot, ...changes };

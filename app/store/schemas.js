@@ -11,6 +11,7 @@ import {
   MAX_QUANTITY,
 } from '../utils/records/limits';
 import { collapseWhitespace } from '../utils/text/collapseWhitespace';
+import { hasLetterOrDigit } from '../utils/text/hasLetterOrDigit';
 
 // Forms and commands share these schemas. Each failure's message is a key under `validation` in
 // the locale files, and its `params` fill that string.
@@ -36,7 +37,7 @@ export const checkoutNoteSchema = createOptionalTextSchema(MAX_CHECKOUT_NOTE_LEN
 
 export const aliasSchema = createOptionalTextSchema(MAX_ALIAS_LENGTH)
   .uppercase()
-  .test('notSymbols', 'aliasUnreadable', (alias) => alias === null || /[\p{L}\p{N}]/u.test(alias));
+  .test('notSymbols', 'aliasUnreadable', (alias) => alias === null || hasLetterOrDigit(alias));
 
 export const quantitySchema = number()
   .typeError('quantityRange')

@@ -8,6 +8,7 @@ import { subscribeToTriggers } from './subscribeToTriggers';
 import { ACCOUNT_ID_KEY, isAccessEnding } from './syncMetadata';
 import { recreateOwnZone } from './syncZone';
 import { syncZones } from './syncZones';
+import { createSerialQueue } from '../utils/async/createSerialQueue';
 import { createError } from '../utils/errors/createError';
 
 /** Only the user can end these, so they are neither logged nor retried on a timer. */
@@ -38,7 +39,6 @@ export function createSyncEngine(services) {
   });
   const uploadedIds = new Set();
   let lifecycle = 'created';
-  let recordQueue = Promise.resolve();
   let reachableZoneIds = [];
 
   const openCloudStore = () =>
@@ -47,11 +47,7 @@ export function createSyncEngine(services) {
   const canRetry = () => lifecycle === 'started' && network.isOnline();
 
   /** Keeps the user's decisions about zones and accounts from interleaving with a row sync. */
-  function runExclusively(task) {
-    const result = recordQueue.then(task);
-    recordQueue = Promise.allSettled([result]);
-    return result;
-  }
+  const runExclusively = createSerialQueue();
 
   /** Logs a failure and returns it, or returns null when it is not one to retry. */
   function reportFailure(error) {

@@ -3,7 +3,7 @@ import { createEmitter } from '../../app/utils/events/createEmitter';
 
 const SHARED_ZONE_PREFIX = 'sharedBy';
 
-export const getSharedZoneId = (ownerName) => `${SHARED_ZONE_PREFIX}${ownerName}`;
+const getSharedZoneId = (ownerName) => `${SHARED_ZONE_PREFIX}${ownerName}`;
 export const getZoneOwnerName = (zoneId) => zoneId.slice(SHARED_ZONE_PREFIX.length);
 
 /**

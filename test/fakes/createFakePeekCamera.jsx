@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 /** Frames have the size of the view, so a detection's pixels are points. */
-export const PEEK_VIEW_SIZE = { width: 390, height: 760 };
+const PEEK_VIEW_SIZE = { width: 390, height: 760 };
 
 export function createFakePeekCamera({ isAvailable = true, hasTorch = true } = {}) {
   let props = null;

@@ -5,7 +5,7 @@ import { openTestStore } from './openTestStore';
 import App from '../../app/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 
-export const PHONE_SIZE = { width: 390, height: 844 };
+const PHONE_SIZE = { width: 390, height: 844 };
 
 export function setWindowSize(size) {
   const dimensions = { ...size, scale: 3, fontScale: 1 };

@@ -3,7 +3,7 @@ import { aliasSchema, parseInput } from '../schemas';
 import { requireBinCapacity, requireLiveRecord } from './guards';
 
 /** Deleted bins keep their code, so a code that was ever printed is never given out again. */
-export function getNextBinCode(reader, zoneId) {
+function getNextBinCode(reader, zoneId) {
   return formatBinCode(reader.getHighestCodeNumber(zoneId) + 1);
 }
 

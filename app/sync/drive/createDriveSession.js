@@ -5,7 +5,7 @@ import { createDriveSharing } from './driveSharing';
 import { createInventoryFiles } from './inventoryFiles';
 import { createOwnFileSet } from './ownFileSet';
 import { createPhotoPacks } from './photoPacks';
-import { createPhotoSync } from './photoSync';
+import { createPhotoTransfer } from './photoTransfer';
 import { createRowSync } from './rowSync';
 import { createZoneDirectory } from './zoneDirectory';
 import { createError } from '../../utils/errors/createError';
@@ -49,7 +49,7 @@ export function createDriveSession({ account, accountState, onSignedOut, service
     createOwnZone: zones.createOwnZone,
     pickUngrantedOwnFiles: ownFileSet.pickUngrantedFiles,
     ...createRowSync({ accountState, inventoryFiles, zones }),
-    ...createPhotoSync({ logger, photoPacks, photoStore, zones }),
+    ...createPhotoTransfer({ logger, photoPacks, photoStore, zones }),
     ...createDriveSharing({ account, api, zones }),
     ...createDriveMembership({ account, accountState, api, authorizer }),
     close() {

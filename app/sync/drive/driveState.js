@@ -1,7 +1,8 @@
 import isEqual from 'lodash/isEqual';
 
+import { ENTITLEMENT_KEY } from '../../store/createEntitlementStore';
+
 const STATE_KEY = 'drive';
-const ENTITLEMENT_KEY = 'entitlement';
 
 /**
  * @typedef {{id: string, emailAddress: string}} DriveAccount `id` is Drive's permission id.

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 
 import { createUnreadableError, decodeArchive } from './archive';
 import { getBucketIndex } from './getBucketIndex';
+import { yieldToEventLoop } from '../../utils/async/yieldToEventLoop';
 
 // The inventory file is an Archive of gzipped shards of rows, so that an edit compresses one shard
 // and a read decompresses only those that changed. Each upload has a version, `<sequence>.<nonce>`,
@@ -16,7 +17,6 @@ export const EMPTY_VERSION = '0.empty';
 
 const getSequence = (version) => parseInt(version, 10);
 const isVersion = (value) => typeof value === 'string' && VERSION_PATTERN.test(value);
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /**
  * Returns an Archive whose metadata has `history`, the versions of the latest uploads in order,

@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { answerWhere } from './answerWhere';
+import { yieldToEventLoop } from '../async/yieldToEventLoop';
 import { splitWords } from '../search/splitWords';
 import { listPlurals, listSingulars } from '../search/wordForms';
 import { singularizeEnglish } from '../text/singularize';
@@ -31,7 +32,7 @@ const IGNORED_WORDS = `where wheres is are the my our a an some of for
 async function mapInSlices(values, mapValue) {
   const results = [];
   for (const slice of chunk(values, SLICE_LENGTH)) {
-    if (results.length > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (results.length > 0) await yieldToEventLoop();
     results.push(...slice.map(mapValue));
   }
   return results;

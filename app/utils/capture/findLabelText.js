@@ -2,7 +2,9 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
+import { uniteBoxes } from '../peek/boxes';
 import { collapseWhitespace } from '../text/collapseWhitespace';
+import { hasLetterOrDigit } from '../text/hasLetterOrDigit';
 
 const MIN_SECOND_LINE_HEIGHT_RATIO = 0.6;
 const STRAY_END_PUNCTUATION = /^[\s.,:;'"`|_~*·•-]+|[\s.,:;'"`|_~*·•-]+$/g;
@@ -27,13 +29,6 @@ function isSecondLine(mainBox, box) {
   );
 }
 
-function getEnclosingBox(boxes) {
-  const x = Math.min(...boxes.map((box) => box.x));
-  const y = Math.min(...boxes.map((box) => box.y));
-  const width = Math.max(...boxes.map(getRight)) - x;
-  return { x, y, width, height: Math.max(...boxes.map(getBottom)) - y };
-}
-
 /**
  * Picks the label among the lines that text recognition read in a photo: the most prominent line,
  * with a second one directly above or below it. Two lines are the most that Peek matches.
@@ -41,7 +36,7 @@ function getEnclosingBox(boxes) {
  * @returns {{text: string, boundingBox: object|null}} `text` is empty when there is no label.
  */
 export function findLabelText({ imageSize, lines }) {
-  const readableLines = lines.filter((line) => /[\p{L}\p{N}]/u.test(line.text));
+  const readableLines = lines.filter((line) => hasLetterOrDigit(line.text));
   const mainLine = maxBy(readableLines, (line) => getProminence(line.boundingBox, imageSize));
   if (!mainLine) return { text: '', boundingBox: null };
 
@@ -55,6 +50,6 @@ export function findLabelText({ imageSize, lines }) {
   const text = collapseWhitespace(labelLines.map((line) => line.text).join(' '));
   return {
     text: text.replace(STRAY_END_PUNCTUATION, '').toUpperCase(),
-    boundingBox: getEnclosingBox(labelLines.map((line) => line.boundingBox)),
+    boundingBox: labelLines.map((line) => line.boundingBox).reduce(uniteBoxes),
   };
 }

@@ -8,9 +8,9 @@ import { normalizeName } from '../text/normalizeName';
 export function findSameItem(items, item, locale) {
   const name = normalizeName(item.name, locale);
   const brand = foldBrand(item.brand);
-  const namesakes = items.filter((other) => normalizeName(other.name, locale) === name);
+  const sameNameItems = items.filter((other) => normalizeName(other.name, locale) === name);
   return (
-    namesakes.find((other) => foldBrand(other.brand) === brand) ??
-    namesakes.find((other) => !brand || !foldBrand(other.brand))
+    sameNameItems.find((other) => foldBrand(other.brand) === brand) ??
+    sameNameItems.find((other) => !brand || !foldBrand(other.brand))
   );
 }

@@ -22,19 +22,22 @@ function sortByConfidence(entries) {
   return orderBy(entries, ['confidence', 'name', (entry) => entry.brand ?? ''], ['desc']);
 }
 
-/** Splits the sorted sightings of one name by brand. Brandless ones join the most confident brand. */
-function splitByBrand(sightings) {
-  const topBrand = sightings.find((sighting) => foldBrand(sighting.brand))?.brand;
-  return groupInOrder(sightings, (sighting) => foldBrand(sighting.brand) || foldBrand(topBrand));
+/** Splits the sorted occurrences of one name by brand. Brandless ones join the most confident brand. */
+function splitByBrand(occurrences) {
+  const topBrand = occurrences.find((occurrence) => foldBrand(occurrence.brand))?.brand;
+  return groupInOrder(
+    occurrences,
+    (occurrence) => foldBrand(occurrence.brand) || foldBrand(topBrand),
+  );
 }
 
-function buildCandidate(sightings) {
+function buildCandidate(occurrences) {
   return {
-    name: sightings[0].name,
-    brand: sightings.find((sighting) => foldBrand(sighting.brand))?.brand ?? null,
-    quantity: Math.max(...sightings.map((sighting) => sighting.quantity)),
-    confidence: sightings[0].confidence,
-    seenIn: new Set(sightings.map((sighting) => sighting.photoIndex)).size,
+    name: occurrences[0].name,
+    brand: occurrences.find((occurrence) => foldBrand(occurrence.brand))?.brand ?? null,
+    quantity: Math.max(...occurrences.map((occurrence) => occurrence.quantity)),
+    confidence: occurrences[0].confidence,
+    seenIn: new Set(occurrences.map((occurrence) => occurrence.photoIndex)).size,
   };
 }
 
@@ -47,10 +50,10 @@ function buildCandidate(sightings) {
  * @returns {Candidate[]} The most confident first.
  */
 export function mergeCandidates(responses, locale) {
-  const sightings = responses.flatMap(({ items }, photoIndex) =>
+  const occurrences = responses.flatMap(({ items }, photoIndex) =>
     items.map((item) => ({ ...item, photoIndex })),
   );
-  const candidates = groupInOrder(sortByConfidence(sightings), ({ name }) =>
+  const candidates = groupInOrder(sortByConfidence(occurrences), ({ name }) =>
     normalizeName(name, locale),
   )
     .flatMap(splitByBrand)

@@ -4,6 +4,8 @@ import upperFirst from 'lodash/upperFirst';
 import { MAX_BRAND_LENGTH, MAX_ITEM_NAME_LENGTH, MAX_QUANTITY } from '../records/limits';
 import { collapseWhitespace } from '../text/collapseWhitespace';
 import { foldText } from '../text/foldText';
+import { hasLetterOrDigit } from '../text/hasLetterOrDigit';
+import { truncateText } from '../text/truncateText';
 
 /** An item that the model named without rating it is listed as checked. */
 const DEFAULT_CONFIDENCE = 0.5;
@@ -20,12 +22,11 @@ const CONFIDENCE_BY_WORD = new Map(
 
 const toText = (value) => (['string', 'number'].includes(typeof value) ? String(value) : '');
 
-/** Cuts at a space where there is one, and never inside a surrogate pair. */
-function truncateText(text, maxLength) {
+function truncateAtSpace(text, maxLength) {
   if (text.length <= maxLength) return text;
   const lastSpaceIndex = text.lastIndexOf(' ', maxLength);
   if (lastSpaceIndex > 0) return text.slice(0, lastSpaceIndex);
-  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+  return truncateText(text, maxLength);
 }
 
 /** Returns null for a placeholder such as "-" or "unknown". */
@@ -33,8 +34,8 @@ function sanitizeText(value, maxLength) {
   const text = collapseWhitespace(toText(value).replace(/[\p{Cc}*`]/gu, ' '))
     .replace(/^"(.*)"$/, '$1')
     .normalize('NFC');
-  const truncatedText = truncateText(text, maxLength).trim();
-  const isMeaningful = /[\p{L}\p{N}]/u.test(truncatedText) && !PLACEHOLDER.test(foldText(text));
+  const truncatedText = truncateAtSpace(text, maxLength).trim();
+  const isMeaningful = hasLetterOrDigit(truncatedText) && !PLACEHOLDER.test(foldText(text));
   return isMeaningful ? truncatedText : null;
 }
 

@@ -6,11 +6,11 @@ import {
   MAX_CONTAINER_NAME_LENGTH,
   MAX_ITEM_NAME_LENGTH,
 } from '../records/limits';
+import { hasLetterOrDigit } from '../text/hasLetterOrDigit';
+import { truncateText } from '../text/truncateText';
 
 // A longer number is a name: as a code, it would leave too few codes for the zone's later bins.
 const BIN_CODE_PATTERN = /^B(\d{3,6})$/i;
-const READABLE_PATTERN = /[\p{L}\p{N}]/u;
-const SPLIT_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 const MAX_LENGTH_BY_FIELD = Object.entries({
   locationName: MAX_CONTAINER_NAME_LENGTH,
@@ -29,7 +29,7 @@ function readBin({ bin, label }) {
   const alias = aliasText.toUpperCase().normalize('NFC');
   return {
     binCode: codeDigits ? formatBinCode(Number(codeDigits)) : null,
-    labelAlias: READABLE_PATTERN.test(alias.slice(0, MAX_ALIAS_LENGTH)) ? alias : null,
+    labelAlias: hasLetterOrDigit(alias.slice(0, MAX_ALIAS_LENGTH)) ? alias : null,
   };
 }
 
@@ -38,7 +38,7 @@ function shortenFields(row) {
   const warnings = [];
   for (const [field, maxLength] of MAX_LENGTH_BY_FIELD) {
     if (row[field] === null || row[field].length <= maxLength) continue;
-    const value = row[field].slice(0, maxLength).replace(SPLIT_SURROGATE_PATTERN, '').trimEnd();
+    const value = truncateText(row[field], maxLength).trimEnd();
     shortenedRow[field] = value;
     warnings.push({ code: 'SHORTENED', value });
   }

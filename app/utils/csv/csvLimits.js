@@ -1,6 +1,6 @@
 import { createError } from '../errors/createError';
 
-export const MAX_CSV_BYTE_COUNT = 20_000_000;
+const MAX_CSV_BYTE_COUNT = 20_000_000;
 export const MAX_CSV_ROW_COUNT = 20_000;
 
 export function requireCsvSize(byteCount) {

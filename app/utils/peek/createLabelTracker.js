@@ -105,7 +105,7 @@ export function createLabelTracker() {
     };
   }
 
-  function recordSighting(track, { binIds, readings }, timestamp) {
+  function recordObservation(track, { binIds, readings }, timestamp) {
     // A QR that settled a shared label stays in force when it is no longer readable.
     track.binIds = track.hasStaleBinIds ? binIds : intersectBinIds(track.binIds, binIds);
     track.hasStaleBinIds = false;
@@ -130,7 +130,7 @@ export function createLabelTracker() {
     const tracksByObservation = assignObservations(tracks, observations);
     const errorsByTrack = new Map();
     tracksByObservation.forEach((track, observation) => {
-      recordSighting(track, observation, timestamp);
+      recordObservation(track, observation, timestamp);
       const error = observeShape(track, observation);
       if (error) errorsByTrack.set(track, error);
     });
@@ -146,7 +146,7 @@ export function createLabelTracker() {
     for (const observation of observations) {
       if (tracksByObservation.has(observation)) continue;
       const track = createTrack(observation);
-      recordSighting(track, observation, timestamp);
+      recordObservation(track, observation, timestamp);
       tracks.push(track);
     }
     return tracks;

@@ -15,7 +15,7 @@ function getPackErrorCode(zoneId, { code }) {
 const PACK_ERROR_CODES = [FILE_NOT_FOUND, 'CLOUD_DATA_UNREADABLE', 'CLOUD_DATA_TOO_NEW'];
 
 /** CloudStore's photo functions. A bin's photos share a pack, so one capture rewrites one file. */
-export function createPhotoSync({ logger, photoPacks, photoStore, zones }) {
+export function createPhotoTransfer({ logger, photoPacks, photoStore, zones }) {
   async function groupPhotosByPackId({ zoneId, photos }) {
     const packIds = listPackIds(await zones.fetchInventoryFile(zoneId));
     return Object.entries(

@@ -1,0 +1,3 @@
+export function hasLetterOrDigit(text) {
+  return /[\p{L}\p{N}]/u.test(text);
+}
