@@ -37,6 +37,14 @@ const assistantTarget = {
   nativeSource: readFileSync(path.join(__dirname, 'ios-app-target/AssistantModule.swift'), 'utf8'),
 };
 
+// Kotlin cannot choose between Expo's overloads for a lambda that declares no parameter list.
+test('gives every Kotlin Coroutine body an arrow', () => {
+  const ambiguousTargets = localTargets.filter(({ nativeSource }) =>
+    /Coroutine \{(?![^{}]*->)/.test(nativeSource),
+  );
+  expect(ambiguousTargets.map(({ name }) => name)).toEqual([]);
+});
+
 describe.each([...localTargets, assistantTarget])(
   '$name on $platform',
   ({ classNames, javaScript, nativeSource }) => {

@@ -9,8 +9,8 @@ const fs = require('node:fs/promises');
 const path = require('node:path');
 
 const STRINGS_BY_LANGUAGE = {
-  en: require('../app/locales/find/native/en.json'),
-  es: require('../app/locales/find/native/es.json'),
+  en: require('../app/locales/system/en.json'),
+  es: require('../app/locales/system/es.json'),
 };
 const SECTION_BY_STRINGS_FILE = {
   'AppShortcuts.strings': 'siriPhrases',

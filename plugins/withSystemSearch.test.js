@@ -5,8 +5,8 @@ const os = require('node:os');
 const path = require('node:path');
 
 const withSystemSearch = require('./withSystemSearch');
-const englishStrings = require('../app/locales/find/native/en.json');
-const spanishStrings = require('../app/locales/find/native/es.json');
+const englishStrings = require('../app/locales/system/en.json');
+const spanishStrings = require('../app/locales/system/es.json');
 const { parseFindLink } = require('../app/utils/search/findLinks');
 
 const config = withSystemSearch({

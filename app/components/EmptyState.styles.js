@@ -10,7 +10,7 @@ export default StyleSheet.create({
     paddingHorizontal: 28,
     paddingVertical: 24,
   },
-  title: { marginTop: 22, maxWidth: MAX_CONTENT_WIDTH, textAlign: 'center' },
-  message: { marginTop: 8, maxWidth: MAX_CONTENT_WIDTH, textAlign: 'center' },
+  title: { marginTop: 22, width: '100%', maxWidth: MAX_CONTENT_WIDTH, textAlign: 'center' },
+  message: { marginTop: 8, width: '100%', maxWidth: MAX_CONTENT_WIDTH, textAlign: 'center' },
   actions: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, gap: 8, marginTop: 24 },
 });

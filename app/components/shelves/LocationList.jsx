@@ -6,6 +6,7 @@ import ZoneBadge from './ZoneBadge';
 import { useSnapshot } from '../../context/InventoryContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useTranslation } from '../../context/TranslationContext';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useShelfActions } from '../../hooks/useShelfActions';
 import { useShelfCreation } from '../../hooks/useShelfCreation';
 import { selectCanEdit } from '../../store/selectors';
@@ -18,10 +19,11 @@ import ListRow from '../ListRow';
 import SectionHeader from '../SectionHeader';
 import MenuSheet from '../sheets/MenuSheet';
 
-const MAX_THUMBNAIL_COUNT = 3;
+/** A narrower list shows two thumbnails, which leaves the shelf's name room. */
+const MIN_WIDTH_FOR_THREE_THUMBNAILS = 370;
 const THUMBNAIL_SIZE = 38;
 
-function ShelfRow({ shelf, isSelected, onPress }) {
+function ShelfRow({ shelf, thumbnailCount, isSelected, onPress }) {
   const { t } = useTranslation();
   return (
     <View style={isSelected && styles.selected}>
@@ -31,7 +33,7 @@ function ShelfRow({ shelf, isSelected, onPress }) {
         subtitle={t('common.binCount', { count: shelf.bins.length })}
         trailing={
           <View style={styles.thumbnails}>
-            {shelf.bins.slice(0, MAX_THUMBNAIL_COUNT).map((bin) => (
+            {shelf.bins.slice(0, thumbnailCount).map((bin) => (
               <BinThumbnail key={bin.id} bin={bin} size={THUMBNAIL_SIZE} />
             ))}
           </View>
@@ -102,6 +104,7 @@ function LocationHeader({ location }) {
 }
 
 export default function LocationList({ selectedShelfId, onOpenShelf }) {
+  const [size, handleLayout] = useMeasuredSize();
   const rows = useSnapshot().locations.flatMap((location) => [
     { id: location.id, location },
     ...location.shelves.map((shelf, index) => ({
@@ -118,6 +121,7 @@ export default function LocationList({ selectedShelfId, onOpenShelf }) {
       <CardSegment isFirst={isFirst} isLast={isLast}>
         <ShelfRow
           shelf={shelf}
+          thumbnailCount={size?.width < MIN_WIDTH_FOR_THREE_THUMBNAILS ? 2 : 3}
           isSelected={shelf.id === selectedShelfId}
           onPress={() => onOpenShelf(shelf.id)}
         />
@@ -126,13 +130,15 @@ export default function LocationList({ selectedShelfId, onOpenShelf }) {
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.id}
-      getItemType={(row) => (row.location ? 'location' : 'shelf')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-      renderItem={renderRow}
-    />
+    <View onLayout={handleLayout} style={styles.fill}>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => (row.location ? 'location' : 'shelf')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={renderRow}
+      />
+    </View>
   );
 }
