@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { DEVICES } from '../test/support/devices';
 import styles from './PreviewHost.styles';
 import { PREVIEW_OPTIONS } from './previewOptions';
 import { createPreviewSettings } from './previewSettings';
+import { DEVICES } from '../test/support/devices';
 
 const FRAME_MARGIN = 72;
 
@@ -16,6 +16,11 @@ export default function PreviewHost() {
   const [, setRevision] = useState(0);
   const [frameUrl] = useState(
     () => `/?${new URLSearchParams(window.location.search)}&panel=hidden`,
+  );
+
+  useEffect(
+    () => settings.onChange('camera', () => setRevision((revision) => revision + 1)),
+    [settings],
   );
 
   function setOption(name, value) {

@@ -21,7 +21,10 @@ export function createPreviewSettings(options) {
       }
       changes.emit(name, value);
       if (name === 'loadSample') settings.set('scenario', 'sample');
-      if (name === 'reset') settings.set('scenario', 'empty');
+      if (name === 'reset') {
+        settings.set('camera', 'ask');
+        settings.set('scenario', 'empty');
+      }
     },
     onChange: (name, listener) =>
       changes.subscribe((changedName, value) => {

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../context/ServicesContext';
 import { useSheetList } from '../context/SheetContext';
 import { useTranslation } from '../context/TranslationContext';
 import { MOTION_DURATION_MS } from '../theme';
@@ -16,9 +18,30 @@ import styles from './Toast.styles';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
+/** The action that shows a toast often closes its screen straight afterwards. */
+const OWN_NAVIGATION_WINDOW_MS = 1000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 84;
 const TOP_OFFSET = 8;
+
+function useAutoDismiss({ durationMs, onDismiss }) {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const dismissToast = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    const timer = setTimeout(() => dismissToast(), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+
+  // On another screen, Undo could lie on top of that screen's own button.
+  useEffect(() => {
+    const shownAt = clock.getTime();
+    return navigation.addListener('state', () => {
+      if (clock.getTime() - shownAt > OWN_NAVIGATION_WINDOW_MS) dismissToast();
+    });
+  }, [navigation, clock]);
+}
 
 /** Shows near the thumb, or at the top for an error and while a sheet or the keyboard is up. */
 export default function Toast({ message, action, isError = false, onDismiss }) {
@@ -32,11 +55,7 @@ export default function Toast({ message, action, isError = false, onDismiss }) {
     ? { top: insets.top + TOP_OFFSET }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
 
-  const handleTimeout = useEffectEvent(onDismiss);
-  useEffect(() => {
-    const timer = setTimeout(() => handleTimeout(), durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs]);
+  useAutoDismiss({ durationMs, onDismiss });
 
   function handleAction() {
     onDismiss();

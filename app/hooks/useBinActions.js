@@ -27,11 +27,12 @@ export function useBinActions() {
   const { deleteWithUndo, moveWithUndo } = useUndoableActions();
   const listIds = (bins) => bins.map((bin) => bin.id);
 
-  async function addBin(shelfId) {
+  async function addBin(shelfId, onCreated) {
     const { isSaved, result } = await runCommand(createBin, { shelfId });
     if (!isSaved) return;
     playHaptic('success');
     const { binId } = result;
+    onCreated?.(binId);
     const routeName = await openSheet(NewBinSheet, { binId });
     if (!routeName) return;
     // After labelling, the bin still needs its contents, so going back leads to it.

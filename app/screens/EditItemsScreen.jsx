@@ -8,7 +8,6 @@ import ItemEditor from '../components/items/ItemEditor';
 import NavigationHeader from '../components/NavigationHeader';
 import SectionHeader from '../components/SectionHeader';
 import { useSnapshot } from '../context/InventoryContext';
-import { useToast } from '../context/ToastContext';
 import { useTranslation } from '../context/TranslationContext';
 import { useCommand } from '../hooks/useCommand';
 import { useHaptics } from '../hooks/useHaptics';
@@ -19,7 +18,6 @@ import { saveBinContents } from '../store/commands/itemCommands';
 
 function BinItemEditor({ bin }) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const { offerUndoDelete } = useUndoableActions();
   const runCommand = useCommand();
   const playHaptic = useHaptics();
@@ -48,7 +46,6 @@ function BinItemEditor({ bin }) {
     const { deletedItemIds } = result;
     if (deletedItemIds.length > 0)
       offerUndoDelete(deletedItemIds, t('item.deleted', { count: deletedItemIds.length }));
-    else showToast({ message: t('editor.saved') });
     leaveScreen();
   }
 

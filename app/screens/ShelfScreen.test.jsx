@@ -65,3 +65,11 @@ test('keeps the shelf when its deletion is cancelled', async () => {
   await pressControl('Cancel');
   expect(await readShelf('Top')).toBeDefined();
 });
+
+test('withdraws Undo when the user goes to another screen', async () => {
+  const { services } = await renderTopShelf();
+  await moveAllBinsToFloor();
+  services.clock.advance(2000);
+  await pressControl('Back');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

@@ -18,6 +18,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, and so its scroll position, as on a phone. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A phone draws neither scroll bars nor focus rings around text fields. */
       * {
         scrollbar-width: none;

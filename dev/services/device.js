@@ -37,7 +37,13 @@ export function createPreviewCameraPermission(settings) {
   const toPermission = (value) => (value === 'ask' ? 'undetermined' : value);
   const permission = createFakeCameraPermission(toPermission(settings.get('camera')));
   settings.onChange('camera', (value) => permission.setPermission(toPermission(value)));
-  return { ...permission, requestPermission: async () => settings.set('camera', 'granted') };
+
+  async function requestPermission() {
+    settings.set('camera', 'granted');
+    // The panel keeps the choice in its own URL, for the next reload.
+    window.parent.postMessage({ previewOption: { name: 'camera', value: 'granted' } });
+  }
+  return { ...permission, requestPermission };
 }
 
 export function createPreviewPosture(settings) {

@@ -26,7 +26,6 @@ test('goes from a fresh install to a guided find, and keeps the data after a rel
   await openPreview(page);
   await pressButton(page, 'Continue');
   await pressButton(page, 'Set up a bin');
-  await pressButton(page, 'Add shelf');
   await page.getByLabel('Shelf name').fill('Top shelf');
   await page.getByLabel('Location', { exact: true }).fill('Garage');
   await pressButton(page, 'Create shelf');

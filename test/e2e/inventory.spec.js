@@ -47,3 +47,14 @@ test('reorders shelves by dragging', async ({ page }) => {
     });
   }).toPass({ timeout: 30000 });
 });
+
+test('scrolls a long shelf to its new bin', async ({ page }) => {
+  await openPreview(page, { scenario: 'sample' });
+  await page.setViewportSize({ width: 390, height: 480 });
+  await page.getByRole('tab', { name: 'Shelves' }).click();
+  await pressButton(page, /^Top shelf/);
+  await pressButton(page, 'New bin');
+  await pressButton(page, 'Type items');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: /^B015/ })).toBeInViewport({ ratio: 0.9 });
+});

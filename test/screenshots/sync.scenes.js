@@ -19,9 +19,7 @@ async function addItemsOffline({ page, t, press, pressNamed, openTab, setOption 
     await press('editor.add');
   }
   await press('common.save');
-  const toast = page.getByText(t('editor.saved'), { exact: true });
-  await toast.waitFor();
-  await toast.waitFor({ state: 'hidden' });
+  await page.getByLabel(t('editor.addItem')).waitFor({ state: 'hidden' });
 }
 
 defineScene('sync states', SAMPLE, async (scene) => {

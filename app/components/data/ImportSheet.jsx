@@ -7,6 +7,7 @@ import CountTiles from './CountTiles';
 import ImportListRow from './ImportListRow';
 import styles from './ImportSheet.styles';
 import { useTranslation } from '../../context/TranslationContext';
+import { yieldToEventLoop } from '../../utils/async/yieldToEventLoop';
 import AppText from '../AppText';
 import Button from '../Button';
 import Sheet from '../sheets/Sheet';
@@ -26,7 +27,7 @@ export default function ImportSheet({ plan, warnings, onImport, onClose }) {
   async function handleImport() {
     setIsImporting(true);
     // A large import blocks the thread, so the spinner must render first.
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
     if (await onImport()) onClose();
     else setIsImporting(false);
   }

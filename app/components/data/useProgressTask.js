@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { yieldToEventLoop } from '../../utils/async/yieldToEventLoop';
 import { createError } from '../../utils/errors/createError';
 
 const RENDER_INTERVAL_MS = 100;
@@ -23,7 +24,7 @@ export function useProgressTask(runTask, onSettled) {
       if (clock.getTime() - renderedAt < RENDER_INTERVAL_MS) return;
       setRatio(nextRatio);
       // File handles are synchronous, so only a timer lets the bar render and Cancel respond.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       renderedAt = clock.getTime();
     }
 

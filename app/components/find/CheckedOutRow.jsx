@@ -13,7 +13,9 @@ export default function CheckedOutRow({ item, bin, hasSharedAlias, onOpen, onPut
   return (
     <View style={styles.row}>
       <Touchable onPress={onOpen} style={styles.texts}>
-        <AppText variant="row">{item.name}</AppText>
+        <AppText variant="row" numberOfLines={2}>
+          {item.name}
+        </AppText>
         <AppText variant="secondary" color="accentText" style={styles.note}>
           {item.checkoutNote ?? t('find.outSince', { time: formatDateTime(item.checkedOutAt) })}
         </AppText>

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import styles from './NoBinsCard.styles';
 import { useSnapshot } from '../../context/InventoryContext';
 import { useTranslation } from '../../context/TranslationContext';
+import { useShelfCreation } from '../../hooks/useShelfCreation';
 import { showTab } from '../../navigation/actions';
 import { selectWritableZones } from '../../store/selectors';
 import AppText from '../AppText';
@@ -12,7 +13,14 @@ import Button from '../Button';
 export default function NoBinsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canAddBins = selectWritableZones(useSnapshot()).length > 0;
+  const snapshot = useSnapshot();
+  const addShelf = useShelfCreation();
+  const canAddBins = selectWritableZones(snapshot).length > 0;
+
+  function startSetup() {
+    showTab(navigation, 'Shelves');
+    return snapshot.shelvesById.size === 0 ? addShelf() : undefined;
+  }
 
   return (
     <ScrollView
@@ -27,11 +35,7 @@ export default function NoBinsCard() {
         {t(canAddBins ? 'peek.noBins.message' : 'peek.noBins.viewerMessage')}
       </AppText>
       {canAddBins && (
-        <Button
-          label={t('peek.noBins.action')}
-          onPress={() => showTab(navigation, 'Shelves')}
-          style={styles.action}
-        />
+        <Button label={t('peek.noBins.action')} onPress={startSetup} style={styles.action} />
       )}
     </ScrollView>
   );

@@ -75,12 +75,12 @@ describe('states', () => {
     expect(screen.getByText('No camera available')).toBeVisible();
   });
 
-  test('leads a user without bins to Shelves', async () => {
+  test('asks a user without shelves for the first one', async () => {
     await renderPeek({ locations: {} });
 
     await pressControl('Set up a bin');
 
-    expect(screen.getByText('Add your first shelf')).toBeVisible();
+    expect(screen.getByLabelText('Shelf name')).toBeVisible();
   });
 
   test('starts the camera before the database has opened', async () => {

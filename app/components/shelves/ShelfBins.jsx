@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,17 @@ export default function ShelfBins({ shelf, highlightedBinIds, onOpenBin, onBack 
   const [size, handleLayout] = useMeasuredSize();
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor((size?.width ?? 0) / MIN_TILE_WIDTH));
   const isSelecting = selection.isActive && canEdit;
+
+  const list = useRef(null);
+  const [newBinId, setNewBinId] = useState(null);
+  const newBinIndex = bins.findIndex((bin) => bin.id === newBinId);
+  const scrollToNewBin = useEffectEvent(() =>
+    list.current?.scrollToIndex({ index: newBinIndex, viewPosition: 0.5 }),
+  );
+  const hasNewBin = newBinIndex >= 0;
+  useEffect(() => {
+    if (hasNewBin) scrollToNewBin();
+  }, [newBinId, hasNewBin]);
 
   const batchActions = [
     { icon: 'arrow-redo-outline', title: t('common.move'), onPress: moveBinsToShelf },
@@ -66,7 +77,11 @@ export default function ShelfBins({ shelf, highlightedBinIds, onOpenBin, onBack 
           <SelectionActions selection={selection} actions={batchActions} />
         ) : (
           canEdit && (
-            <Button icon="add" label={t('shelf.newBin')} onPress={() => addBin(shelf.id)} />
+            <Button
+              icon="add"
+              label={t('shelf.newBin')}
+              onPress={() => addBin(shelf.id, setNewBinId)}
+            />
           )
         )
       }
@@ -80,6 +95,7 @@ export default function ShelfBins({ shelf, highlightedBinIds, onOpenBin, onBack 
           />
         ) : (
           <FlashList
+            ref={list}
             data={bins}
             numColumns={columnCount}
             keyExtractor={(bin) => bin.id}

@@ -1,8 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { readStoredSnapshot } from '../../../test/support/openTestStore';
+import { openTestStore, readStoredSnapshot } from '../../../test/support/openTestStore';
 import { enterText, openTab, pressControl } from '../../../test/support/renderApp';
-import { applyExternalChange, renderSyncedApp } from '../../../test/support/renderSyncedApp';
+import {
+  applyExternalChange,
+  openFirstBin,
+  renderSyncedApp,
+} from '../../../test/support/renderSyncedApp';
+import { createError } from '../../utils/errors/createError';
 
 async function openSettings(options) {
   const fixture = await renderSyncedApp(options);
@@ -53,4 +58,26 @@ test('lets a viewer start their own inventory', async () => {
     zoneId: 'own',
     name: 'Shed',
   });
+});
+
+test('warns a member who leaves about a photo file that never uploaded', async () => {
+  const { services } = await renderSyncedApp({
+    role: 'editor',
+    prepare: ({ cloudStore }) =>
+      cloudStore.intercept('uploadPhotos', async () => {
+        throw createError('OFFLINE', 'The connection dropped');
+      }),
+  });
+  await openFirstBin();
+  for (const name of ['Add photos', 'Take photo', 'Done', /^Save/, 'Done', 'Back', 'Back'])
+    await pressControl(name);
+  await waitFor(async () => {
+    const { reader } = await openTestStore({ database: services.database });
+    expect(reader.countPendingRecords()).toBe(0);
+  });
+
+  await openTab('Settings');
+  await pressControl('Leave Ana’s shelves');
+
+  expect(screen.getByText(/1 change hasn’t synced yet/)).toBeOnTheScreen();
 });

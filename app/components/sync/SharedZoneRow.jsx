@@ -2,7 +2,6 @@ import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 
 import Avatar from './Avatar';
-import { useInventoryStore } from '../../context/InventoryContext';
 import { useOpenSheet } from '../../context/SheetContext';
 import { useSyncEngine } from '../../context/SyncContext';
 import { useTranslation } from '../../context/TranslationContext';
@@ -14,7 +13,6 @@ import ConfirmSheet from '../sheets/ConfirmSheet';
 /** Whose shelves the user has been given, in which role, and the way to leave them. */
 export default function SharedZoneRow({ zone }) {
   const { t } = useTranslation();
-  const store = useInventoryStore();
   const syncEngine = useSyncEngine();
   const openSheet = useOpenSheet();
   const runRequest = useCloudRequest();
@@ -22,7 +20,7 @@ export default function SharedZoneRow({ zone }) {
   const owner = zone.ownerName ?? t('household.unnamedOwner');
 
   async function leaveZone() {
-    const pendingCount = store.reader.listPendingRecords(zone.id).length;
+    const pendingCount = syncEngine.countUnsentChanges(zone.id);
     const sentences = [t('household.leave.message')];
     if (pendingCount > 0) sentences.push(t('sync.pendingLoss', { count: pendingCount }));
     const isConfirmed = await openSheet(ConfirmSheet, {

@@ -24,11 +24,11 @@ function RequestButton({ request, ...props }) {
 function AccountActions() {
   const { t } = useTranslation();
   const syncEngine = useSyncEngine();
-  const { pendingCount } = useSyncStatus();
   const openSheet = useOpenSheet();
 
   async function acceptAccount(choice) {
     const shouldKeepRecords = choice === 'copy';
+    const pendingCount = syncEngine.countUnsentChanges();
     const sentences = [t(`sync.account.${choice}.message`)];
     if (!shouldKeepRecords && pendingCount > 0) {
       sentences.push(t('sync.pendingLoss', { count: pendingCount }));
