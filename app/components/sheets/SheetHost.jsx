@@ -11,7 +11,8 @@ export default function SheetHost({ children }) {
 
   return (
     <>
-      <View aria-hidden={Boolean(topSheet)} style={styles.content}>
+      {/* Without collapsable, a change of aria-hidden would re-parent the native screens. */}
+      <View collapsable={false} aria-hidden={Boolean(topSheet)} style={styles.content}>
         {children}
       </View>
       {sheets.map(({ key, Component, props, close, isClosing }) => (
