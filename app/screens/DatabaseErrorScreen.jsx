@@ -1,8 +1,10 @@
 import Button from '../components/Button';
 import ToteDrawing from '../components/drawings/ToteDrawing';
 import EmptyState from '../components/EmptyState';
+import SplitPanes from '../components/layout/SplitPanes';
 import Screen from '../components/Screen';
 import { useInventoryStore, useSnapshot } from '../context/InventoryContext';
+import { useLayout } from '../context/LayoutContext';
 import { useTranslation } from '../context/TranslationContext';
 
 /** Offers no reset: the database may be the user's only copy. */
@@ -11,7 +13,9 @@ export default function DatabaseErrorScreen() {
   const store = useInventoryStore();
   const { error } = useSnapshot();
 
-  return (
+  const { hasHinge } = useLayout();
+
+  const content = (
     <Screen>
       <EmptyState
         drawing={<ToteDrawing isAbsent />}
@@ -22,4 +26,5 @@ export default function DatabaseErrorScreen() {
       </EmptyState>
     </Screen>
   );
+  return hasHinge ? <SplitPanes primary={content} /> : content;
 }

@@ -1,16 +1,15 @@
 import BinDetail from '../components/bins/BinDetail';
-import ToteDrawing from '../components/drawings/ToteDrawing';
 import FindView from '../components/find/FindView';
-import PanePlaceholder from '../components/layout/PanePlaceholder';
+import BinPlaceholder from '../components/layout/BinPlaceholder';
 import SplitPanes from '../components/layout/SplitPanes';
+import { useSnapshot } from '../context/InventoryContext';
 import { useLayout } from '../context/LayoutContext';
-import { useTranslation } from '../context/TranslationContext';
 import { useBinPane } from '../hooks/useBinPane';
 
 const RESULT_PANE_WIDTH = 560;
 
 export default function FindScreen({ route }) {
-  const { t } = useTranslation();
+  const { bins } = useSnapshot();
   const { primarySize } = useLayout();
   const { paneBinId, openBin, closeBin } = useBinPane(['wide', 'book', 'tabletop']);
 
@@ -28,11 +27,7 @@ export default function FindScreen({ route }) {
         paneBinId ? (
           <BinDetail isPane binId={paneBinId} onClose={closeBin} />
         ) : (
-          <PanePlaceholder
-            drawing={<ToteDrawing />}
-            title={t('aside.chooseBin.title')}
-            message={t('aside.chooseBin.message')}
-          />
+          <BinPlaceholder hasBins={bins.length > 0} />
         )
       }
     />

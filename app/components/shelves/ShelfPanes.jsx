@@ -1,20 +1,17 @@
 import ShelfView from './ShelfView';
+import { useSnapshot } from '../../context/InventoryContext';
 import { useLayout } from '../../context/LayoutContext';
-import { useTranslation } from '../../context/TranslationContext';
 import BinDetail from '../bins/BinDetail';
-import ToteDrawing from '../drawings/ToteDrawing';
-import PanePlaceholder from '../layout/PanePlaceholder';
+import BinPlaceholder from '../layout/BinPlaceholder';
 import SplitPanes from '../layout/SplitPanes';
 import PeekView from '../peek/PeekView';
-
-const ignoreEvent = () => {};
 
 /**
  * A shelf and its open bin, if any. Side by side they show together. A phone shows the bin, or
  * else the shelf, and tabletop posture puts that one below the camera.
  */
 export default function ShelfPanes({ shelfId, binId, onOpenBin, onBack, onCloseBin }) {
-  const { t } = useTranslation();
+  const { shelvesById } = useSnapshot();
   const { kind } = useLayout();
   const shelfView = (
     <ShelfView
@@ -29,19 +26,13 @@ export default function ShelfPanes({ shelfId, binId, onOpenBin, onBack, onCloseB
     const binPane = binId ? (
       <BinDetail isPane binId={binId} onClose={onCloseBin} />
     ) : (
-      <PanePlaceholder
-        drawing={<ToteDrawing />}
-        title={t('aside.chooseBin.title')}
-        message={t('aside.chooseBin.message')}
-      />
+      <BinPlaceholder hasBins={shelvesById.get(shelfId)?.bins.length > 0} />
     );
     return <SplitPanes primary={shelfView} secondary={binPane} />;
   }
 
   const content = binId ? <BinDetail binId={binId} onClose={onBack} /> : shelfView;
   if (kind === 'single') return <SplitPanes primary={content} />;
-  const camera = (
-    <PeekView isCompact guide={null} onOpenBin={onOpenBin} onVisibleBinsChange={ignoreEvent} />
-  );
+  const camera = <PeekView isCompact guide={null} onOpenBin={onOpenBin} />;
   return <SplitPanes primary={camera} secondary={content} />;
 }
