@@ -5,7 +5,7 @@ import styles from './EmptyState.styles';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 
 /** In less height, as above a keyboard, the drawing would push the actions out of view. */
-const MIN_HEIGHT_WITH_DRAWING = 380;
+const MIN_HEIGHT_WITH_DRAWING = 410;
 
 /** A line drawing, a title, one sentence, and the next actions as `children`. It scrolls. */
 export default function EmptyState({ drawing, title, message, children }) {

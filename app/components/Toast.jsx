@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../context/LayoutContext';
 import { useServices } from '../context/ServicesContext';
 import { useSheetList } from '../context/SheetContext';
 import { useTranslation } from '../context/TranslationContext';
@@ -20,8 +21,9 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
 /** The action that shows a toast often closes its screen straight afterwards. */
 const OWN_NAVIGATION_WINDOW_MS = 1000;
-/** Clears the tab bar and a screen's footer button. */
+/** Clears the tab bar or a screen's footer button. Two panes can have both. */
 const BOTTOM_OFFSET = 84;
+const SPLIT_BOTTOM_OFFSET = 140;
 const TOP_OFFSET = 8;
 
 function useAutoDismiss({ durationMs, onDismiss }) {
@@ -51,9 +53,10 @@ export default function Toast({ message, action, isError = false, onDismiss }) {
   const hasOpenSheet = useSheetList().some((sheet) => !sheet.isClosing);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isAtTop = isError || hasOpenSheet || isKeyboardVisible;
+  const bottomOffset = useLayout().kind === 'single' ? BOTTOM_OFFSET : SPLIT_BOTTOM_OFFSET;
   const position = isAtTop
     ? { top: insets.top + TOP_OFFSET }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+    : { bottom: insets.bottom + bottomOffset };
 
   useAutoDismiss({ durationMs, onDismiss });
 
