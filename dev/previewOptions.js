@@ -1,4 +1,3 @@
-import { DEVICES } from '../test/support/devices';
 import { BILLING_OPTIONS } from './services/billing';
 import { CAPTURE_OPTIONS } from './services/capture';
 import { CLOUD_OPTIONS } from './services/cloud';
@@ -6,6 +5,7 @@ import { FILE_OPTIONS } from './services/files';
 import { LABEL_OPTIONS } from './services/labels';
 import { PEEK_OPTIONS } from './services/peek';
 import { SEARCH_OPTIONS } from './services/search';
+import { DEVICES } from '../test/support/devices';
 
 export const PREVIEW_OPTIONS = [
   { name: 'loadSample', label: 'Load sample garage' },

@@ -1,5 +1,5 @@
-import { flattenStrings } from '../../test/support/englishStrings';
 import { translations } from './translations';
+import { flattenStrings } from '../../test/support/englishStrings';
 
 function listPlaceholders(tree) {
   const entries = flattenStrings(tree).map(([key, text]) => [key, text.match(/%\{\w+\}/g)?.sort()]);

@@ -2,7 +2,14 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { DEVICES } from '../../test/support/devices';
 import { openBin } from '../../test/support/navigateApp';
-import { enterText, flushTasks, openTab, pressControl, renderApp, setWindowSize } from '../../test/support/renderApp';
+import {
+  enterText,
+  flushTasks,
+  openTab,
+  pressControl,
+  renderApp,
+  setWindowSize,
+} from '../../test/support/renderApp';
 
 const locations = {
   Garage: { Top: [{ items: ['Tent'] }], Floor: [{ items: ['Rope'] }] },

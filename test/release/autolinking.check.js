@@ -5,7 +5,13 @@ const { describe, test } = require('node:test');
 const { listLocalModules, PROJECT_DIRECTORY } = require('../support/listLocalModules');
 
 function resolveLinkedModules(platform) {
-  const commandArguments = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
+  const commandArguments = [
+    'expo-modules-autolinking',
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  ];
   return JSON.parse(execFileSync('npx', commandArguments, { cwd: PROJECT_DIRECTORY })).modules;
 }
 
@@ -18,7 +24,10 @@ for (const platform of ['apple', 'android']) {
         const linkedModule = linkedModules.find(({ packageName }) => packageName === name);
         assert.ok(linkedModule, `${name} is missing from the resolved modules`);
         for (const className of config[platform].modules) {
-          assert.ok(JSON.stringify(linkedModule).includes(className), `${className} is not registered`);
+          assert.ok(
+            JSON.stringify(linkedModule).includes(className),
+            `${className} is not registered`,
+          );
         }
       });
     }

@@ -1,9 +1,9 @@
 const path = require('node:path');
 
+const { auditControls } = require('./auditControls');
 const { createTranslator } = require('../../app/locales/createTranslator');
 const { sizes } = require('../../app/theme');
 const { expect, openPreview, setPreviewOption, test } = require('../e2e/previewTest');
-const { auditControls } = require('./auditControls');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LANGUAGE_TAGS = { en: 'en-US', es: 'es-ES' };

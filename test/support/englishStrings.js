@@ -21,8 +21,13 @@ const englishFragments = flattenStrings(translations.en)
 
 /** Returns those of `texts` that hold an English string, or a missing translation's marker. */
 function findEnglishTexts(texts) {
-  const containsFragment = (text, fragment) => ` ${text.replace(/[,.]/g, ' ')} `.includes(` ${fragment.replace(/[,.]/g, ' ').trim()} `);
-  return texts.filter((text) => text.includes('[missing') || englishFragments.some((fragment) => containsFragment(text, fragment)));
+  const containsFragment = (text, fragment) =>
+    ` ${text.replace(/[,.]/g, ' ')} `.includes(` ${fragment.replace(/[,.]/g, ' ').trim()} `);
+  return texts.filter(
+    (text) =>
+      text.includes('[missing') ||
+      englishFragments.some((fragment) => containsFragment(text, fragment)),
+  );
 }
 
 module.exports = { findEnglishTexts, flattenStrings };

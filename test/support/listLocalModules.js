@@ -9,7 +9,9 @@ function listLocalModules() {
   return readdirSync(MODULES_DIRECTORY).flatMap((name) => {
     const directory = path.join(MODULES_DIRECTORY, name);
     const configPath = path.join(directory, 'expo-module.config.json');
-    return existsSync(configPath) ? [{ name, directory, config: JSON.parse(readFileSync(configPath, 'utf8')) }] : [];
+    return existsSync(configPath)
+      ? [{ name, directory, config: JSON.parse(readFileSync(configPath, 'utf8')) }]
+      : [];
   });
 }
 
