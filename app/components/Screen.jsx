@@ -8,7 +8,7 @@ const MIN_BOTTOM_PADDING = 16;
 /**
  * Fills its pane inside the safe area: a fixed `header`, the content, and a fixed `footer` of
  * buttons. With `isScrollable` the content scrolls and gets the screen margin; without it the
- * child, usually a FlashList, does both itself.
+ * child, usually a RecyclingList, does both itself.
  */
 export default function Screen({ header, footer, isScrollable = false, children }) {
   const insets = useSafeAreaInsets();

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import styles from './RecentlyDeletedScreen.styles';
@@ -11,6 +10,7 @@ import ToteDrawing from '../components/drawings/ToteDrawing';
 import EmptyState from '../components/EmptyState';
 import LoadingState from '../components/LoadingState';
 import NavigationHeader from '../components/NavigationHeader';
+import RecyclingList from '../components/RecyclingList';
 import Screen from '../components/Screen';
 import MenuSheet from '../components/sheets/MenuSheet';
 import { useSnapshot } from '../context/InventoryContext';
@@ -85,7 +85,7 @@ export default function RecentlyDeletedScreen() {
 
   return (
     <Screen header={header} footer={footer}>
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={({ record }) => `${record.zoneId} ${record.id}`}
         renderItem={({ item: entry, index }) => (

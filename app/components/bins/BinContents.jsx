@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import styles from './BinContents.styles';
@@ -16,6 +15,7 @@ import { useSelection } from '../../hooks/useSelection';
 import { selectCanEdit } from '../../store/selectors';
 import CardSegment from '../CardSegment';
 import ItemRow from '../items/ItemRow';
+import RecyclingList from '../RecyclingList';
 import Screen from '../Screen';
 import SelectionActions from '../selection/SelectionActions';
 import SelectionHeader from '../selection/SelectionHeader';
@@ -67,7 +67,7 @@ export default function BinContents({ bin, isPane, onClose }) {
         header={<SelectionHeader selection={selection} />}
         footer={<SelectionActions selection={selection} actions={actions} />}
       >
-        <FlashList {...listProps} initialScrollIndex={Math.max(0, firstSelectedIndex - 2)} />
+        <RecyclingList {...listProps} initialScrollIndex={Math.max(0, firstSelectedIndex - 2)} />
       </Screen>
     );
   }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import BinHero, { getHeroHeight } from './BinHero';
 import styles from './BinLayout.styles';
 import BinTopBar from './BinTopBar';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import RecyclingList from '../RecyclingList';
 
 /** A phone's size, for the first render, before the pane has been measured. */
 const DEFAULT_PANE_SIZE = { width: 390, height: 844 };
@@ -49,9 +49,8 @@ export default function BinLayout({ bin, summary, itemsHeader, listProps, topBar
         </View>
       )}
       <View style={styles.column}>
-        <FlashList
+        <RecyclingList
           {...listProps}
-          maintainVisibleContentPosition={{ disabled: true }}
           onScroll={handleScroll}
           contentContainerStyle={contentStyle}
           ListHeaderComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 
 import { useSnapshot } from '../../context/InventoryContext';
@@ -19,6 +18,7 @@ import TextField from '../TextField';
 import styles from './BinPickerSheet.styles';
 import BinRow from './BinRow';
 import NewBinSheet from './NewBinSheet';
+import RecyclingList from '../RecyclingList';
 
 /** Up to this many bins, the list is quicker to scan than to filter. */
 const MAX_UNFILTERED_BIN_COUNT = 6;
@@ -101,11 +101,10 @@ export default function BinPickerSheet({
       {bins.length === 0 ? (
         <AppText color="secondaryText">{t('picker.noBins')}</AppText>
       ) : (
-        <FlashList
+        <RecyclingList
           data={shownBins}
           keyExtractor={(bin) => bin.id}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListEmptyComponent={<AppText color="secondaryText">{t('picker.noMatch')}</AppText>}
           renderItem={({ item: bin, index }) => (

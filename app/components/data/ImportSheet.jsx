@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useTranslation } from '../../context/TranslationContext';
 import { yieldToEventLoop } from '../../utils/async/yieldToEventLoop';
 import AppText from '../AppText';
 import Button from '../Button';
+import RecyclingList from '../RecyclingList';
 import Sheet from '../sheets/Sheet';
 
 /** Previews an ImportPlan and its file's `warnings`. `onImport()` resolves to whether it saved. */
@@ -63,7 +63,7 @@ export default function ImportSheet({ plan, warnings, onImport, onClose }) {
       {rows.length === 0 ? (
         summary
       ) : (
-        <FlashList
+        <RecyclingList
           data={rows}
           getItemType={(row) => row.type}
           renderItem={({ item }) => <ImportListRow row={item} />}

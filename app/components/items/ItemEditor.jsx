@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -14,6 +13,7 @@ import TextField from '../TextField';
 import styles from './ItemEditor.styles';
 import ItemEditorRow from './ItemEditorRow';
 import ItemFormSheet from './ItemFormSheet';
+import RecyclingList from '../RecyclingList';
 
 /**
  * A whole screen that edits the rows of `editor` (see useItemEditor). The name field is pinned
@@ -96,12 +96,11 @@ export default function ItemEditor({
           </>
         }
       >
-        <FlashList
+        <RecyclingList
           ref={list}
           data={rows}
           keyExtractor={(row) => row.key}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           onContentSizeChange={handleContentSizeChange}
           onScrollBeginDrag={() => (shouldScrollToEnd.current = false)}
           contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 
 import { useSnapshot } from '../../context/InventoryContext';
@@ -11,6 +10,7 @@ import CheckMark from '../CheckMark';
 import BinSelectionPresets from './BinSelectionPresets';
 import styles from './BinSelectionSheet.styles';
 import ShelfSelectionRow from './ShelfSelectionRow';
+import RecyclingList from '../RecyclingList';
 import Sheet from '../sheets/Sheet';
 
 /** Returns one row for each shelf that holds some of `bins`, followed by a row for each of its bins. */
@@ -76,7 +76,7 @@ export default function BinSelectionSheet({ bins, initialBinIds, onClose }) {
       }
       onDismiss={onClose}
     >
-      <FlashList
+      <RecyclingList
         data={rows}
         extraData={selectedIds}
         keyExtractor={(row) => row.id}

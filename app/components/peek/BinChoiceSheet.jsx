@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-
 import styles from './BinChoiceSheet.styles';
 import { useSnapshot } from '../../context/InventoryContext';
 import BinRow from '../bins/BinRow';
 import Card from '../Card';
 import Icon from '../Icon';
+import RecyclingList from '../RecyclingList';
 import Sheet from '../sheets/Sheet';
 
 /** "Guide me to all" can lead to hundreds of bins, which need a virtualized list. */
@@ -28,7 +27,7 @@ export default function BinChoiceSheet({ title, subtitle, binIds, onClose }) {
   return (
     <Sheet title={title} subtitle={subtitle} isFullHeight={isLong} onDismiss={onClose}>
       {isLong ? (
-        <FlashList
+        <RecyclingList
           data={bins}
           keyExtractor={(bin) => bin.id}
           renderItem={({ item }) => renderRow(item)}

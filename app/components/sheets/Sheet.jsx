@@ -23,7 +23,7 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 /**
  * The frame of a component passed to `openSheet`. The close button, the backdrop, a downward drag
  * and Android's back button all call `onDismiss()`. The content scrolls above the fixed `footer`;
- * with `isFullHeight` the child, usually a FlashList, scrolls itself.
+ * with `isFullHeight` the child, usually a RecyclingList, scrolls itself.
  */
 export default function Sheet({
   title,

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import styles from './LocationList.styles';
@@ -16,6 +15,7 @@ import Card from '../Card';
 import CardSegment from '../CardSegment';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
+import RecyclingList from '../RecyclingList';
 import SectionHeader from '../SectionHeader';
 import MenuSheet from '../sheets/MenuSheet';
 
@@ -131,11 +131,10 @@ export default function LocationList({ selectedShelfId, onOpenShelf }) {
 
   return (
     <View onLayout={handleLayout} style={styles.fill}>
-      <FlashList
+      <RecyclingList
         data={rows}
         keyExtractor={(row) => row.id}
         getItemType={(row) => (row.location ? 'location' : 'shelf')}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={renderRow}
       />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +14,7 @@ import { selectCanEdit, sortBinsByLabel } from '../../store/selectors';
 import Button from '../Button';
 import ToteDrawing from '../drawings/ToteDrawing';
 import EmptyState from '../EmptyState';
+import RecyclingList from '../RecyclingList';
 import Screen from '../Screen';
 import SelectionActions from '../selection/SelectionActions';
 import SelectionHeader from '../selection/SelectionHeader';
@@ -94,12 +94,11 @@ export default function ShelfBins({ shelf, highlightedBinIds, onOpenBin, onBack 
             message={t(canEdit ? 'shelf.emptyMessage' : 'shelf.emptyReadOnly')}
           />
         ) : (
-          <FlashList
+          <RecyclingList
             ref={list}
             data={bins}
             numColumns={columnCount}
             keyExtractor={(bin) => bin.id}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ ...styles.grid, paddingBottom: canEdit ? 0 : insets.bottom }}
             renderItem={renderBin}
           />
