@@ -16,7 +16,7 @@ export function SheetProvider({ children }) {
       new Promise((resolve) => {
         const key = nextKey.current++;
 
-        function close(result) {
+        function closeSheet(result) {
           Keyboard.dismiss();
           setSheets((list) =>
             list.map((sheet) => (sheet.key === key ? { ...sheet, isClosing: true } : sheet)),
@@ -29,7 +29,7 @@ export function SheetProvider({ children }) {
         }
 
         Keyboard.dismiss();
-        setSheets((list) => [...list, { key, Component, props, close, isClosing: false }]);
+        setSheets((list) => [...list, { key, Component, props, closeSheet, isClosing: false }]);
       }),
     [],
   );

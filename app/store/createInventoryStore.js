@@ -37,12 +37,12 @@ function findAffectedIds(reader, changeSet) {
 export function createInventoryStore({ database, clock, createId }) {
   const { reader, applyChangeSet } = createRecordIndex();
   const commits = createEmitter();
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let snapshot = { ...buildInventory(reader), status: 'loading', error: null };
   let connection = null;
   let isUnlocked = false;
 
-  function publish(changes) {
+  function publishSnapshot(changes) {
     if (changes) snapshot = { ...snapshot, ...changes };
     commits.emit();
   }
@@ -52,15 +52,15 @@ export function createInventoryStore({ database, clock, createId }) {
       connection = await database.open();
       await migrateDatabase(connection);
       applyChangeSet(await readDatabase(connection));
-      publish({ ...buildInventory(reader), status: 'ready', error: null });
+      publishSnapshot({ ...buildInventory(reader), status: 'ready', error: null });
     } catch (cause) {
       const code = cause.code === 'DATABASE_TOO_NEW' ? cause.code : 'DATABASE_UNREADABLE';
       const error = createError(code, `Opening the database failed: ${cause.message}`, { cause });
-      publish({ status: 'failed', error });
+      publishSnapshot({ status: 'failed', error });
     }
   }
 
-  async function commit(changeSet) {
+  async function commitChangeSet(changeSet) {
     try {
       await writeChangeSet(connection, changeSet);
     } catch (cause) {
@@ -71,12 +71,12 @@ export function createInventoryStore({ database, clock, createId }) {
     const hasZoneChanges = changeSet.zones.length + changeSet.removedZoneIds.length > 0;
     applyChangeSet(changeSet);
     if (affectedIds.size === 0 && !hasZoneChanges) {
-      publish(null);
+      publishSnapshot(null);
       return;
     }
     const reusableBinsById = new Map(hasZoneChanges ? [] : snapshot.binsById);
     affectedIds.forEach((id) => reusableBinsById.delete(id));
-    publish(buildInventory(reader, reusableBinsById));
+    publishSnapshot(buildInventory(reader, reusableBinsById));
   }
 
   async function runCommand(command, input) {
@@ -87,15 +87,15 @@ export function createInventoryStore({ database, clock, createId }) {
     const { transaction, getChangeSet } = createTransaction(context);
     const result = command(transaction, input);
     const changeSet = getChangeSet();
-    if (!isChangeSetEmpty(changeSet)) await commit(changeSet);
+    if (!isChangeSetEmpty(changeSet)) await commitChangeSet(changeSet);
     return result;
   }
 
   return {
     reader,
     /** Never rejects: a failure becomes the snapshot's `status` and `error`. */
-    open: () => enqueue(loadDatabase),
-    run: (command, input) => enqueue(() => runCommand(command, input)),
+    open: () => enqueueTask(loadDatabase),
+    run: (command, input) => enqueueTask(() => runCommand(command, input)),
     getSnapshot: () => snapshot,
     /** Calls `listener` after every commit, also when the snapshot keeps its identity. */
     subscribe: commits.subscribe,

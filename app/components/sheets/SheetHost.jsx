@@ -15,9 +15,9 @@ export default function SheetHost({ children }) {
       <View collapsable={false} aria-hidden={Boolean(topSheet)} style={styles.content}>
         {children}
       </View>
-      {sheets.map(({ key, Component, props, close, isClosing }) => (
+      {sheets.map(({ key, Component, props, closeSheet, isClosing }) => (
         <SheetStateContext key={key} value={{ isClosing, isOnTop: key === topSheet?.key }}>
-          <Component {...props} onClose={close} />
+          <Component {...props} onClose={closeSheet} />
         </SheetStateContext>
       ))}
     </>
